@@ -1,0 +1,22 @@
+const ignored = ['/node_modules/', '<rootDir>/dist/', '<rootDir>/e2e/'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: [...ignored, '\\.phone\\.test\\.ts$'],
+      testEnvironment: '<rootDir>/testing/logicEnvironment.js',
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/**/*.phone.test.ts'],
+      testPathIgnorePatterns: ignored,
+      testEnvironment: '<rootDir>/testing/phoneEnvironment.js',
+      setupFiles: ['<rootDir>/testing/phone/setup.ts'],
+      transformIgnorePatterns: ['node_modules/(?!@?react-native|@react-navigation|lucide)'],
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+module.exports = require('./withSqlite')(
+  require('@react-native/jest-preset/jest/react-native-env'),
+);
