@@ -48,7 +48,8 @@ export interface SubjectBrief {
   primaryReading: string | null;
 }
 
-export interface Subject extends SubjectBrief {
+/** Enough of a subject to schedule it and to mark an answer. */
+export interface SubjectCore extends SubjectBrief {
   lessonPosition: number;
   srsSystemId: number;
   hidden: boolean;
@@ -59,8 +60,11 @@ export interface Subject extends SubjectBrief {
   blacklist: string[];
   readings: Reading[];
   componentIds: number[];
-  usedInIds: number[];
   lookAlikeIds: number[];
+}
+
+export interface Subject extends SubjectCore {
+  usedInIds: number[];
   meaningMnemonic: string;
   meaningHint: string | null;
   readingMnemonic: string | null;
