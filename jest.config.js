@@ -16,7 +16,14 @@ module.exports = {
       testPathIgnorePatterns: ignored,
       testEnvironment: '<rootDir>/testing/phoneEnvironment.js',
       setupFiles: ['<rootDir>/testing/phone/setup.ts'],
-      transformIgnorePatterns: ['node_modules/(?!@?react-native|@react-navigation|lucide)'],
+      transformIgnorePatterns: [
+        'node_modules/(?!@?react-native|@react-navigation|@mhpdev|@dr.pogodin)',
+      ],
+      // Lucide gives React Native .mjs files, which the preset does not transform.
+      moduleNameMapper: {
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
     },
   ],
 };
