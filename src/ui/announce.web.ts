@@ -1,0 +1,20 @@
+const KEPT_MS = 3000;
+
+// A live region is heard only if it was in the page before it changed.
+const region = document.body.appendChild(document.createElement('div'));
+region.setAttribute('aria-live', 'polite');
+Object.assign(region.style, {
+  position: 'fixed',
+  top: '0',
+  width: '1px',
+  height: '1px',
+  overflow: 'hidden',
+  clipPath: 'inset(50%)',
+});
+
+export function announce(text: string): void {
+  // A new node each time, so that the same words are said again.
+  const line = region.appendChild(document.createElement('div'));
+  line.textContent = text;
+  setTimeout(() => line.remove(), KEPT_MS);
+}
