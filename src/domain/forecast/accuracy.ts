@@ -110,5 +110,6 @@ export function oddsOf(missShare: number, questions: number, repeatFactor: numbe
   if (questions === 1) return { clean: never, twoSteps: missed * again * again };
   const once = missed * (1 - again);
   const clean = never * never;
-  return { clean, twoSteps: 1 - clean - 2 * never * once * (1 + again) - once * once };
+  const oneOrTwoMisses = 2 * never * once * (1 + again) + once * once;
+  return { clean, twoSteps: Math.max(0, 1 - clean - oneOrTwoMisses) };
 }

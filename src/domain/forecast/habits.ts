@@ -43,10 +43,8 @@ export function learnHabits(evidence: Evidence, now: number, zone: Zone): Habits
     .filter(count => count > 0);
   if (lessons.length < LESSON_DAYS) lessons.push(USUAL_LESSONS_A_DAY);
 
-  // A slot does not say how its time was split between lessons and reviews.
-  const reviewing = slots.filter(slot => slot.lessons === 0);
-  const timeSpent = sum(reviewing, slot => slot.timeSpent);
-  const reviews = sum(reviewing, slot => slot.finishedItems);
+  const timeSpent = sum(slots, slot => slot.timeSpent);
+  const reviews = sum(slots, slot => slot.finishedItems);
 
   return {
     accuracy: learnAccuracy(evidence.statistics, slots),
