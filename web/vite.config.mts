@@ -1,11 +1,22 @@
-import { join } from 'node:path';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 
 // A `.web` twin comes before the phone's file of the same name, in libraries too.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
+/** Gives the font the name that it has on Android, and drops the older of its two formats. */
+const japaneseFont: Plugin = {
+  name: 'japanese-font',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /@fontsource\/noto-sans-jp\/400\.css/ },
+    handler: css =>
+      css.replaceAll('Noto Sans JP', 'NotoSansJP').replace(/, url\S+ format\('woff'\)/g, ''),
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  plugins: [japaneseFont],
   define: { global: 'globalThis', __DEV__: String(mode === 'development') },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: {
@@ -14,8 +25,10 @@ export default defineConfig(({ mode }) => ({
   },
   worker: { format: 'es' },
   build: {
-    outDir: join(import.meta.dirname, '../dist/app'),
     emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 2000,
+    reportCompressedSize: false,
     rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
 }));
