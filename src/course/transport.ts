@@ -5,8 +5,8 @@ import { CourseError, unreachable, type Failure } from './courseError';
 import type { ServiceClock } from './serviceClock';
 
 const TIME_OUT = 15 * SECOND;
-/** A page of subjects is megabytes, which a slow link needs longer to deliver. */
-const BODY_TIME_OUT = 2 * MINUTE;
+/** A page of subjects is megabytes, so once it has begun to arrive it gets longer. */
+const SUBJECTS_TIME_OUT = 2 * MINUTE;
 const PERMANENT_STATUSES = [400, 404, 409, 410, 413, 422];
 const MAX_MESSAGE_LENGTH = 200;
 
@@ -53,9 +53,9 @@ export function createTransport({
           ...(body && { 'Content-Type': 'application/json; charset=utf-8' }),
         },
       });
-      if (method === 'GET') {
+      if (url.startsWith(`${apiUrl}/subjects`)) {
         cancelTimeOut();
-        cancelTimeOut = clock.after(BODY_TIME_OUT, abort);
+        cancelTimeOut = clock.after(SUBJECTS_TIME_OUT, abort);
       }
       return { response, text: await response.text(), took: Math.abs(clock.now() - sentAt) };
     } catch {
