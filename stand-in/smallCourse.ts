@@ -86,7 +86,7 @@ export function smallCourse(size: CourseSize = {}, filesOrigin = DEFAULT_FILES_O
             pronunciation,
             voice_actor_id: 1,
             voice_actor_name: 'Sample voice',
-            voice_description: 'A tone',
+            voice_description: 'Silence',
           },
         },
       ],
