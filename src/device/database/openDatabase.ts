@@ -1,6 +1,7 @@
-import { open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
+import { NitroSQLite, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
 import type { Database, OpenDatabase, Statement } from './database';
 
+const NAME = 'study.sqlite';
 const SETTINGS = [
   'PRAGMA journal_mode = WAL',
   // The library's default under WAL can lose the last commits when the battery dies.
@@ -16,7 +17,7 @@ let shared: NitroSQLiteConnection | undefined;
 
 /** Only asynchronous calls are used: the library queues those, which keeps them in order. */
 export const openDatabase: OpenDatabase = async (): Promise<Database> => {
-  const connection = (shared ??= open({ name: 'study.sqlite' }));
+  const connection = (shared ??= connect());
   for (const setting of SETTINGS) await connection.executeAsync(setting);
   return {
     async query<Row>({ sql, params }: Statement) {
@@ -30,7 +31,17 @@ export const openDatabase: OpenDatabase = async (): Promise<Database> => {
   };
 };
 
-// An empty list could be read as "run once for each of no rows", which skips the statement.
+function connect() {
+  try {
+    // A reload of the JavaScript leaves the native connection open.
+    NitroSQLite.native.close(NAME);
+  } catch {
+    // There was none.
+  }
+  return NitroSQLite.open({ name: NAME });
+}
+
+// The library reads an empty list as "once for each of no rows", and skips the statement.
 function toCommand({ sql, params }: Statement) {
   return params?.length ? { query: sql, params } : { query: sql };
 }
