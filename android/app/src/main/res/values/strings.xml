@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">KanjiVocabularyStudy</string>
+  <string name="app_name">Kanji Vocabulary Study</string>
+  <string name="launcher_name">Kanji Study</string>
 </resources>

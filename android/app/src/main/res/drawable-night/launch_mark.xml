@@ -1,0 +1,12 @@
+<!-- Drawn by tools/native/icons.ts. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android" android:width="288dp" android:height="288dp" android:viewportWidth="108" android:viewportHeight="108">
+  <group android:translateX="0" android:translateY="0">
+    <path android:pathData="M54,28.5 V34" android:strokeColor="#F2F0F5" android:strokeWidth="4.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M36.5,41.5 V34.5 H71.5 V41.5" android:strokeColor="#F2F0F5" android:strokeWidth="4.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M44.5,42.5 H63 L54.5,49.5 V64.5 Q54.5,68 51,68 H47.5" android:strokeColor="#F2F0F5" android:strokeWidth="4.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M36,55.5 H72" android:strokeColor="#F2F0F5" android:strokeWidth="4.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M37.5,77.5 H41" android:strokeColor="#6DB8F7" android:strokeWidth="3.6" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M46.2,77.5 H53" android:strokeColor="#FF86BC" android:strokeWidth="3.6" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M58.2,77.5 H70.5" android:strokeColor="#C3A1FA" android:strokeWidth="3.6" android:strokeLineCap="round" android:strokeLineJoin="round" />
+  </group>
+</vector>

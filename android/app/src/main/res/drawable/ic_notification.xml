@@ -1,0 +1,9 @@
+<!-- Drawn by tools/native/icons.ts. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android" android:width="24dp" android:height="24dp" android:viewportWidth="50" android:viewportHeight="50">
+  <group android:translateX="-29" android:translateY="-23">
+    <path android:pathData="M54,28.5 V34" android:strokeColor="#FFFFFF" android:strokeWidth="4.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M36.5,41.5 V34.5 H71.5 V41.5" android:strokeColor="#FFFFFF" android:strokeWidth="4.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M44.5,42.5 H63 L54.5,49.5 V64.5 Q54.5,68 51,68 H47.5" android:strokeColor="#FFFFFF" android:strokeWidth="4.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+    <path android:pathData="M36,55.5 H72" android:strokeColor="#FFFFFF" android:strokeWidth="4.4" android:strokeLineCap="round" android:strokeLineJoin="round" />
+  </group>
+</vector>
