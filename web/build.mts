@@ -50,7 +50,7 @@ if (!values['if-stale'] || isStale()) {
       outDir,
       emptyOutDir: false,
       rolldownOptions: {
-        output: { entryFileNames: 'launcher.mjs', chunkFileNames: 'launcher-[name].mjs' },
+        output: { entryFileNames: 'launcher.mjs' },
       },
     },
   });
