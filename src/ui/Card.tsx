@@ -1,25 +1,29 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Button, type Action } from './Button';
 import { Text } from './Text';
 import { makeStyles } from './theme';
-import { radius, space, TARGET, typeScale, type Space } from './tokens';
+import { radius, space, TARGET, typeScale, type Space, type Tone } from './tokens';
 
 interface Props extends ViewProps {
   title?: string;
   subtitle?: string;
-  /** Beside the title: a note, as a string, or a quiet button. */
+  /** Beside the title: a string is shown as a muted note. */
   trailing?: ReactNode;
+  /** A quiet button beside the title. */
+  action?: Action & { tone?: Tone; 'aria-label'?: string };
   /** Between its children. A card of list rows wants `none`. */
   gap?: Space;
 }
 
-export function Card({ title, subtitle, trailing, gap = 'md', style, children, ...rest }: Props) {
+export function Card(props: Props) {
+  const { title, subtitle, trailing, action, gap = 'md', style, children, ...rest } = props;
   const styles = useStyles();
   const rowsOnly = gap === 'none' && title === undefined;
   return (
     <View {...rest} style={[styles.card, rowsOnly && styles.rows, { gap: space[gap] }, style]}>
       {title !== undefined && (
-        <View>
+        <View style={gap === 'none' && styles.aboveRows}>
           <View style={styles.header}>
             <Text variant="heading" heading={2}>
               {title}
@@ -29,8 +33,9 @@ export function Card({ title, subtitle, trailing, gap = 'md', style, children, .
                 {trailing}
               </Text>
             ) : (
-              trailing && <View style={styles.trailing}>{trailing}</View>
+              trailing
             )}
+            {action && <Button variant="quiet" tone="ink" {...action} style={styles.action} />}
           </View>
           {subtitle !== undefined && (
             <Text variant="caption" tone="muted">
@@ -57,6 +62,7 @@ export function SectionLabel({ children }: { children: ReactNode }) {
 const useStyles = makeStyles(({ colors }) => ({
   card: { backgroundColor: colors.surface, borderRadius: radius.card, padding: space.lg },
   rows: { paddingVertical: space.xs },
+  aboveRows: { marginBottom: space.xs },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -65,9 +71,8 @@ const useStyles = makeStyles(({ colors }) => ({
     columnGap: space.md,
   },
   // A full-sized target overhangs the title's line rather than making it taller.
-  trailing: {
-    minHeight: TARGET,
-    justifyContent: 'center',
+  action: {
+    marginHorizontal: -space.sm,
     marginVertical: (typeScale.heading.lineHeight - TARGET) / 2,
   },
   section: {

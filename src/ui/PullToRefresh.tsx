@@ -5,7 +5,7 @@ import { useTheme } from './theme';
 export interface PullToRefreshProps {
   refreshing: boolean;
   onRefresh: () => void;
-  /** The scroll view passes these two when it wraps itself in the control. */
+  /** Android's scroll view passes these two when it wraps itself in the control. */
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

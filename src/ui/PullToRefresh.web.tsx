@@ -1,4 +1,4 @@
-import { useRef, useState, type TouchEvent } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon } from './Icon';
 import type { PullToRefreshProps } from './PullToRefresh';
@@ -8,38 +8,22 @@ import { radius, space } from './tokens';
 /** How far a finger travels down before letting go refreshes. */
 const PULL = 96;
 
-/** react-native-web's own RefreshControl does nothing. */
-export function PullToRefresh({ refreshing, onRefresh, children }: PullToRefreshProps) {
+/** react-native-web's RefreshControl does nothing. This takes its place inside the scroller. */
+export function PullToRefresh({ refreshing, onRefresh }: PullToRefreshProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const startY = useRef<number | null>(null);
+  const anchor = useRef<HTMLDivElement>(null);
   const [progress, setProgress] = useState(0);
-
-  function start({ touches, currentTarget }: TouchEvent) {
-    const atTop = (currentTarget.firstElementChild?.scrollTop ?? 0) <= 0;
-    startY.current = atTop && touches.length === 1 ? (touches[0]?.clientY ?? null) : null;
-  }
-  function progressOf({ changedTouches }: TouchEvent) {
-    const y = changedTouches[0]?.clientY;
-    if (startY.current === null || y === undefined) return 0;
-    return Math.min(1, Math.max(0, (y - startY.current) / PULL));
-  }
-  function end(event: TouchEvent) {
-    if (progressOf(event) === 1 && !refreshing) onRefresh();
-    setProgress(0);
-  }
+  const onPulled = useEffectEvent(() => refreshing || onRefresh());
+  useEffect(() => {
+    const scroller = anchor.current?.parentElement;
+    return scroller ? watchPulls(scroller, setProgress, () => onPulled()) : undefined;
+  }, []);
 
   const shown = refreshing ? 1 : progress;
   const transform = [{ translateY: shown * space.xl }, { rotate: `${shown * 360}deg` }];
   return (
-    <div
-      style={FRAME}
-      onTouchStart={start}
-      onTouchMove={event => setProgress(progressOf(event))}
-      onTouchEnd={end}
-      onTouchCancel={() => setProgress(0)}
-    >
-      {children}
+    <div ref={anchor} style={{ position: 'relative', zIndex: 1 }}>
       {shown > 0 && (
         <View style={[styles.badge, { opacity: shown, transform }]}>
           {refreshing ? (
@@ -53,20 +37,43 @@ export function PullToRefresh({ refreshing, onRefresh, children }: PullToRefresh
   );
 }
 
-const FRAME = {
-  display: 'flex',
-  flexDirection: 'column',
-  flex: 1,
-  minHeight: 0,
-  position: 'relative',
-} as const;
+function watchPulls(
+  scroller: HTMLElement,
+  onProgress: (progress: number) => void,
+  onPulled: () => void,
+): () => void {
+  const watching = new AbortController();
+  const on = (type: `touch${'start' | 'move' | 'end' | 'cancel'}`, act: (y: number) => void) =>
+    scroller.addEventListener(type, event => act(event.changedTouches[0]?.clientY ?? 0), {
+      passive: true,
+      signal: watching.signal,
+    });
+  // A touch that began below the top is a scroll, and never makes progress.
+  let startY = Infinity;
+  const progressAt = (y: number) => Math.min(1, Math.max(0, (y - startY) / PULL));
+
+  on('touchstart', y => (startY = scroller.scrollTop <= 0 ? y : Infinity));
+  on('touchmove', y => onProgress(progressAt(y)));
+  on('touchcancel', () => onProgress(0));
+  on('touchend', y => {
+    if (progressAt(y) === 1) onPulled();
+    onProgress(0);
+  });
+  return () => watching.abort();
+}
+
+const BADGE = 40;
 
 const useStyles = makeStyles(({ colors }) => ({
   badge: {
     position: 'absolute',
     top: -space.lg,
-    alignSelf: 'center',
-    padding: space.sm,
+    left: '50%',
+    width: BADGE,
+    height: BADGE,
+    marginLeft: -BADGE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.line,

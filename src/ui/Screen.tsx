@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { browserProps } from './browserProps';
 import { IconButton } from './Button';
@@ -44,7 +44,7 @@ export function Screen(props: Props) {
       {scroll ? (
         <ScrollView
           {...SCROLLS_BY_KEYBOARD}
-          style={SCROLLER}
+          style={styles.scroller}
           contentContainerStyle={[content, styles.content, !!header && styles.underHeader]}
           keyboardShouldPersistTaps="handled"
           refreshControl={
@@ -102,15 +102,11 @@ function Footer({ width, children }: Pick<Props, 'width' | 'children'>) {
 
 const MAIN = browserProps({ role: 'main' });
 const SCROLLS_BY_KEYBOARD = browserProps({ tabIndex: 0 });
-// Containing the overscroll stops a pull from reloading the page.
-const SCROLLER: ViewStyle = {
-  outlineOffset: -2,
-  ...browserProps({ overscrollBehaviorY: 'contain' }),
-};
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background },
   fill: { flex: 1 },
+  scroller: { outlineOffset: -2 },
   content: { gap: space.md },
   underHeader: { paddingTop: space.md },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, paddingBottom: space.sm },

@@ -18,7 +18,7 @@ export const SubjectChip = memo(function SubjectChip(props: Props) {
   return (
     <Chip
       testID={`subject-${subject.id}`}
-      label={note ? `${subjectLabel(subject)}, ${note}` : subjectLabel(subject)}
+      label={subjectLabel(subject, note, subject.primaryMeaning)}
       kind={kindOf(subject.type)}
       selected={selected}
       onChange={() => onToggle(subject.id)}

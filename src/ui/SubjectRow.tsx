@@ -49,9 +49,9 @@ export const SubjectRow = memo(function SubjectRow(props: Props) {
   if (!onPress) return <View {...shared}>{content}</View>;
   // Colour alone shows the kind, so the label adds it. An element at the right speaks for itself.
   const label =
-    typeof trailing === 'object' && trailing !== null
-      ? undefined
-      : [subjectLabel(subject), detail, trailing, locked && 'Locked'].filter(Boolean).join(', ');
+    typeof trailing === 'string' || trailing === null
+      ? subjectLabel(subject, subject.primaryMeaning, detail, trailing, locked && 'Locked')
+      : undefined;
   return (
     <Touchable
       {...shared}

@@ -22,10 +22,10 @@ export interface SubjectProps {
 export const SubjectTile = memo(function SubjectTile(props: SubjectProps & { stage?: number }) {
   const { subject, locked, stage, onPress } = props;
   const styles = useStyles();
-  const state = locked ? 'Locked' : stage === undefined ? null : stageName(stage);
+  const state = locked ? 'Locked' : stage !== undefined && stageName(stage);
   const shared = {
     testID: `subject-${subject.id}`,
-    'aria-label': state ? `${subjectLabel(subject)}, ${state}` : subjectLabel(subject),
+    'aria-label': subjectLabel(subject, subject.primaryMeaning, state),
     style: styles.tile,
   };
   const content = (
@@ -60,9 +60,14 @@ export function SubjectSquare({ subject, locked }: Pick<SubjectProps, 'subject' 
   );
 }
 
-/** Names a subject in a list, for screen readers. */
-export function subjectLabel(subject: SubjectBrief): string {
-  return `${glyphLabel(subject)}, ${subject.primaryMeaning}, ${KIND_NAMES[kindOf(subject.type)]}`;
+/** Names a subject for screen readers. What is shown comes first, for voice control. */
+export function subjectLabel(
+  subject: SubjectBrief,
+  ...facts: (string | null | undefined | false)[]
+): string {
+  return [glyphLabel(subject), ...facts, KIND_NAMES[kindOf(subject.type)]]
+    .filter(Boolean)
+    .join(', ');
 }
 
 const PIP = { flex: 1, height: 3, borderRadius: radius.pill } as const;

@@ -22,6 +22,7 @@ interface Props extends SpanProps {
 export function Text({ variant = 'body', tone = 'ink', align, heading, style, ...rest }: Props) {
   return (
     <Span
+      maxFontSizeMultiplier={variant === 'figure' ? 1.3 : undefined}
       {...(heading && { role: 'heading', ...browserProps({ 'aria-level': heading }) })}
       {...rest}
       tone={tone}

@@ -2,13 +2,16 @@ import { Platform, type TextStyle } from 'react-native';
 import { browserProps } from './browserProps';
 
 /**
- * Without a named font, Android may draw the Chinese form of a kanji. It also leaves the named
- * font for the system's when asked for a weight that is not bundled, so the weight is fixed.
+ * Without a named font, Android may draw the Chinese form of a kanji. Only the regular weight is
+ * bundled: asked for another, Android leaves the font and a browser smears the strokes.
  */
 export const JAPANESE_FONT = Platform.select<TextStyle>({
   ios: { fontFamily: 'Hiragino Sans' },
   android: { fontFamily: 'NotoSansJP', fontWeight: '400', includeFontPadding: false },
-  default: { fontFamily: 'NotoSansJP, "Hiragino Sans", "Yu Gothic", sans-serif' },
+  default: {
+    fontFamily: 'NotoSansJP, "Hiragino Sans", "Yu Gothic", sans-serif',
+    fontWeight: '400',
+  },
 });
 
 /** Tells the browser and screen readers the language. */
