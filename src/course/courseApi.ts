@@ -14,7 +14,17 @@ export interface Collections {
   srsSystems: SrsSystem;
 }
 
-export type CollectionName = keyof Collections;
+export const COLLECTION_NAMES = [
+  'subjects',
+  'assignments',
+  'statistics',
+  'materials',
+  'progressions',
+  'resets',
+  'srsSystems',
+] as const;
+
+export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 export interface PageQuery {
   /** A `Page.newestChange` from an earlier fetch. */

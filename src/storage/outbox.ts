@@ -26,6 +26,10 @@ export async function countUnsent(storage: Storage): Promise<number> {
   return (await storage.read<number>(`SELECT count(*) FROM outbox`)) ?? 0;
 }
 
+export async function hasWorkToSend(storage: Storage): Promise<boolean> {
+  return (await storage.read(`SELECT 1 FROM outbox WHERE NOT held LIMIT 1`)) !== null;
+}
+
 export interface NextEntry extends OutboxEntry {
   /** The cached assignment is no longer the one that was answered. */
   overtaken: boolean;

@@ -1,0 +1,18 @@
+import type { ServiceClock } from '../course/serviceClock';
+import type { Device } from '../device/device';
+import type { Storage } from '../storage/storage';
+
+/** Comes from the build or the launcher, never from a link. */
+export interface Config {
+  apiUrl: string;
+  /** Present when the API is the sample service. */
+  sampleToken?: string;
+}
+
+/** What the stores are built on. */
+export interface Ground {
+  config: Config;
+  device: Device;
+  storage: Storage;
+  clock: ServiceClock;
+}

@@ -1,0 +1,94 @@
+import { planLessonQuiz, planReviews, type Candidate } from '../domain/session/plans';
+import { everything, type ReviewSetup } from '../domain/session/reviewSetup';
+import { remainingCount, type Session } from '../domain/session/session';
+import { begin, resume } from '../domain/session/steps';
+import { readDue, readLessons, readSrsSystems } from '../storage/schedule';
+import { readSession } from '../storage/sessions';
+import type { App } from './app';
+import { findUnshowable } from './images';
+import type { Query } from './query';
+
+export interface Opening {
+  /** False when there was nothing to ask. */
+  started: boolean;
+  /** Radicals left out because their image cannot be had. The learner is to be told. */
+  heldBack: number;
+}
+
+type Resumable = 'review' | 'lesson';
+
+/** Starts the quiz on a session made from the items that can be shown. */
+export async function openSession<Item extends { subjectId: number }>(
+  app: App,
+  items: Item[],
+  toSession: (showable: Item[]) => Session | null,
+): Promise<Opening> {
+  const unshowable = await findUnshowable(
+    app,
+    items.map(item => item.subjectId),
+  );
+  const session = toSession(items.filter(item => !unshowable.has(item.subjectId)));
+  const started = !!session && remainingCount(session) > 0 && !!(await app.quiz.start(session));
+  return { started, heldBack: unshowable.size };
+}
+
+export async function startReviews(app: App, setup?: ReviewSetup): Promise<Opening> {
+  const now = app.clock.now();
+  const [due, srsSystems] = await Promise.all([
+    readDue(app.storage, now),
+    readSrsSystems(app.storage),
+  ]);
+  const chosen = setup ?? everything(app.settings.store.getState().defaultSort);
+  const level = app.account.store.getState().learner?.level ?? 1;
+  return openSession(app, due, showable =>
+    begin(planReviews(showable, chosen, { level, now, srsSystems, seed: now })),
+  );
+}
+
+export async function startLessonQuiz(
+  app: App,
+  batchIds: number[],
+  laterIds: number[],
+): Promise<Opening> {
+  const batch = (await readLessons(app.storage)).filter(lesson =>
+    batchIds.includes(lesson.subjectId),
+  );
+  return openSession(app, batch, showable =>
+    begin(planLessonQuiz(showable, laterIds, app.clock.now())),
+  );
+}
+
+export async function resumeSession(app: App, purpose: Resumable): Promise<Opening> {
+  const saved = await readSession(app.storage, purpose);
+  return openSession(
+    app,
+    await readOpen(app, purpose),
+    showable => saved && narrow(saved, showable),
+  );
+}
+
+/** How many items a saved session would have left. 0: there is none to resume. */
+export const resumableQuery: Query<number, [purpose: Resumable]> = {
+  topics: ['session', 'progress', 'outbox', 'learner', 'subjects', 'time'],
+  async load(app, purpose) {
+    const saved = await readSession(app.storage, purpose);
+    return saved ? remainingCount(narrow(saved, await readOpen(app, purpose))) : 0;
+  },
+};
+
+function readOpen({ storage, clock }: App, purpose: Resumable): Promise<Candidate[]> {
+  return purpose === 'review' ? readDue(storage, clock.now()) : readLessons(storage);
+}
+
+/** A saved session, less what is no longer the very review or lesson that it was. */
+function narrow(saved: Pick<Session, 'plan' | 'progress'>, open: Candidate[]): Session {
+  const tickets = new Map(open.map(({ subjectId, ticket }) => [subjectId, ticket]));
+  return resume(saved, ({ subjectId, ticket }) => {
+    const current = tickets.get(subjectId);
+    return (
+      !!current &&
+      current.availableAt === ticket?.availableAt &&
+      current.unlockedAt === ticket.unlockedAt
+    );
+  });
+}

@@ -1,0 +1,57 @@
+import { createStore } from 'zustand/vanilla';
+import { COLLECTION_NAMES } from '../course/courseApi';
+import { CourseError } from '../course/courseError';
+import { createWaniKaniClient } from '../course/waniKaniClient';
+import { forgetCursors } from '../storage/syncState';
+import { IDLE, type SyncStatus } from '../sync/context';
+import { createSyncer, type Syncer } from '../sync/syncer';
+import type { Ground } from './ground';
+
+export type { SyncStatus };
+
+/** Syncs for whichever account is signed in, and does nothing while none is. */
+export function createSyncing({ config, device, storage, clock }: Ground) {
+  const store = createStore<SyncStatus>(() => IDLE);
+  let syncer: Syncer | null = null;
+
+  async function openApi(signal: AbortSignal) {
+    const token = await device.secrets.readToken();
+    if (token === null) throw new CourseError({ kind: 'unauthorised' });
+    return createWaniKaniClient({ apiUrl: config.apiUrl, token, http: device.http, clock, signal });
+  }
+
+  function start() {
+    syncer = createSyncer({ storage, clock, openApi, report: store.setState });
+  }
+
+  async function stop() {
+    const stopping = syncer;
+    syncer = null;
+    await stopping?.stop();
+    store.setState(IDLE);
+  }
+
+  const sync = async () => syncer?.sync();
+
+  return {
+    store,
+    start,
+    stop,
+    sync,
+    upload: async () => syncer?.upload(),
+    /** Fetches every record anew. The cache stays usable, and unsent work and history stay. */
+    async downloadAgain() {
+      if (!syncer) return;
+      // A sync under way would write its cursors back.
+      await stop();
+      try {
+        await storage.write(forgetCursors(COLLECTION_NAMES));
+      } finally {
+        start();
+      }
+      await sync();
+    },
+  };
+}
+
+export type Syncing = ReturnType<typeof createSyncing>;

@@ -1,0 +1,53 @@
+import { MAX_SYNONYMS } from '../domain/answers/synonyms';
+import type { MaterialWork, OutboxEntry } from '../domain/outbox/work';
+import { changesOf, NO_JOTTINGS } from '../domain/studyMaterial';
+import { saveRecords } from '../storage/cache';
+import { attempt, conclude, excuse, fetchOne, type Delivery } from './attempt';
+import type { SyncContext } from './context';
+import { refreshLearner } from './refreshLearner';
+
+/** One refusal may only mean that another client made the subject's record first. */
+const MAX_REFUSALS = 3;
+
+/** Applies an edit to the service's latest record, since a write replaces its whole synonym list. */
+export async function sendEdit(
+  context: SyncContext,
+  entry: OutboxEntry<MaterialWork>,
+): Promise<Delivery> {
+  const { api } = context;
+  const latest = await fetchOne(context, 'materials', entry.subjectId);
+  const cached = saveRecords('materials', latest ? [latest] : []);
+  const changes = changesOf(entry.work.edit, latest ?? NO_JOTTINGS);
+  if (!changes) {
+    const cause = entry.attempts > 0 ? 'earlier-upload' : 'elsewhere';
+    return conclude(context, entry, { status: 'recorded', cause, stage: null }, cached);
+  }
+  if (entry.work.edit.change === 'add-synonym' && (changes.synonyms?.length ?? 0) > MAX_SYNONYMS) {
+    return conclude(context, entry, { status: 'refused', cause: 'synonyms-full' }, cached);
+  }
+
+  const permission = latest ? 'study_materials:update' : 'study_materials:create';
+  const sent = await attempt(context, entry, permission, async () => {
+    const material = await (latest
+      ? api.updateMaterial(latest.id, changes)
+      : api.createMaterial(entry.subjectId, changes));
+    return conclude(
+      context,
+      entry,
+      { status: 'accepted', stage: null },
+      saveRecords('materials', [material]),
+    );
+  });
+  if (sent.end !== 'refused') return sent;
+
+  const learner = await refreshLearner(context);
+  if (learner.vacationStartedAt !== null) return excuse(context, entry, 'vacation');
+  const refusals = entry.refusals + 1;
+  if (refusals < MAX_REFUSALS) return sendEdit(context, { ...entry, refusals });
+  return conclude(
+    context,
+    entry,
+    { status: 'refused', cause: 'unexplained', serviceMessage: sent.message },
+    cached,
+  );
+}
