@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
-import { loadCourse } from '../tools/loadCourse';
 import { DEFAULT_PORT } from './origins';
+import { readSubjectsFile } from './readSubjectsFile';
 import { serveStandIn } from './serve';
 
 const LAST_PORT = 65534;
@@ -27,7 +27,7 @@ async function main() {
   }
   const { apiUrl, filesOrigin, sampleToken } = await serveStandIn({
     port: Number(values.port),
-    subjects: values.subjects === undefined ? undefined : loadCourse(values.subjects),
+    subjects: values.subjects === undefined ? undefined : readSubjectsFile(values.subjects),
   });
   console.log(`API:   ${apiUrl}\nFiles: ${filesOrigin}\nToken: ${sampleToken}`);
 }

@@ -8,7 +8,8 @@ import { floorToHour, HOUR, timestamp } from '../service/time';
 import type { Random } from './random';
 import { isImageOnly, waitThrough, type Timeline } from './timelines';
 
-const LEECH_SHARE = 0.03;
+const LEECH_SHARE = 0.04;
+const CHANCE_OF_ANOTHER_SLIP = 0.5;
 const HOURS_SINCE_LAST_SESSION = 14;
 
 interface Standing extends Timeline {
@@ -18,19 +19,21 @@ interface Standing extends Timeline {
   isLeech: boolean;
 }
 
+const randomApprenticeStage = (random: Random) => 2 + Math.floor(random() * 3);
+
 /** How far an item has climbed since its lesson. A leech has fallen back to Apprentice. */
 function standing(item: Timeline & { startedAt: number }, now: number, random: Random): Standing {
   const { subject, startedAt, passedAt } = item;
   const slowness = 1.05 + random() / 2;
-  const highest = passedAt ? BURNING_STAGE : PASSING_STAGE - 1;
+  const highest = passedAt ? BURNING_STAGE : randomApprenticeStage(random);
   let stage = passedAt ? PASSING_STAGE : 1;
   let reachedAt = passedAt ?? startedAt;
   while (stage < highest && reachedAt + interval(subject, stage) * slowness <= now) {
     reachedAt += Math.round(interval(subject, stage++) * slowness);
   }
-  const share = stage === BURNING_STAGE ? LEECH_SHARE / 10 : LEECH_SHARE * 2;
+  const share = stage === BURNING_STAGE ? LEECH_SHARE / 10 : LEECH_SHARE;
   const isLeech = hasReading(subject) && stage > PASSING_STAGE && random() < share;
-  return { ...item, stage: isLeech ? 2 + Math.floor(random() * 3) : stage, reachedAt, isLeech };
+  return { ...item, stage: isLeech ? randomApprenticeStage(random) : stage, reachedAt, isLeech };
 }
 
 /** One of every shape first, then mostly the lower stages, as in a real queue. */
@@ -65,18 +68,18 @@ function dueLater({ subject, stage }: Standing, now: number, random: Random) {
 
 /** Enough reviews to reach the stage, with a few misses on the way; a leech's are many and recent. */
 function statistic({ subject, startedAt, isLeech }: Standing, stage: number, random: Random) {
-  const chanceOfSlip = stage > 2 ? 0.4 : 0;
-  const slips = isLeech
-    ? 5 + Math.floor(random() * 4)
-    : Math.floor(Math.log(random()) / Math.log(chanceOfSlip)) || 0;
-  const slip = () => (hasReading(subject) && random() < 0.6 ? [0, 1] : [1, 0]);
-  const clean = Array.from({ length: stage - 1 + slips }, () => [0, 0]);
-  const missed = Array.from({ length: slips }, isLeech ? () => [1, 1] : slip);
-  return (isLeech ? [...clean, ...missed] : [...missed, ...clean]).reduce(
-    (before, [wrongMeaning = 0, wrongReading = 0]) =>
-      withReview(before, { wrongMeaning, wrongReading }),
-    newStatistic(subject, startedAt),
-  );
+  let slips = isLeech ? 5 : 0;
+  while (stage > 1 && random() < CHANCE_OF_ANOTHER_SLIP) slips++;
+  const clean = Array.from({ length: stage - 1 + slips }, () => ({
+    wrongMeaning: 0,
+    wrongReading: 0,
+  }));
+  const missed = Array.from({ length: slips }, () => {
+    const onReading = hasReading(subject) && random() < 0.6;
+    return { wrongMeaning: Number(isLeech || !onReading), wrongReading: Number(onReading) };
+  });
+  const reviews = isLeech ? [...clean, ...missed] : [...missed, ...clean];
+  return reviews.reduce(withReview, newStatistic(subject, startedAt));
 }
 
 const timestampOrNull = (ms: number | null) => (ms === null ? null : timestamp(ms));

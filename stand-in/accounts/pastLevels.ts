@@ -3,8 +3,8 @@ import { newProgression } from '../service/levelling';
 import { DAY, floorToHour, HOUR, timestamp } from '../service/time';
 import type { Random } from './random';
 
-// Long enough for a level's radicals to have passed, and for its later kanji to have begun.
-const TIME_ON_CURRENT_LEVEL = 5.5 * DAY;
+// Long enough for a level's radicals to have passed, and the first of the kanji built from them.
+const TIME_ON_CURRENT_LEVEL = 8.5 * DAY;
 const LONG_BREAK = 140 * DAY;
 
 const levelLength = (random: Random) => floorToHour((10 + 3 * random()) * DAY);

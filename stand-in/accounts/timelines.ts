@@ -47,9 +47,9 @@ export function timelines(
   const kanji = current.filter(({ object }) => object === 'kanji');
   const radicalLessons = Math.min(2, Math.ceil(lessons / 10), Math.floor(kanji.length / 3));
   const waiting = radicalsLeftWaiting(learner, level, radicalLessons);
-  // An image-only radical stays in Apprentice, where it can be due.
+  // Enough kanji to keep the level from ending, and an image-only radical, which can then be due.
   const stillLearning = new Set([
-    ...kanji.filter((_, index) => index % 4 !== 0 || kanji.length === 1),
+    ...kanji.filter((_, index) => index % 3 === 0 || index === 1),
     ...current.filter(isImageOnly).slice(0, 1),
   ]);
 
