@@ -26,7 +26,11 @@ export function foldText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC');
+    .normalize('NFC')
+    // What a Japanese keyboard gives for the full stop, comma and hyphen keys.
+    .replace(/。/g, '.')
+    .replace(/、/g, ',')
+    .replace(/(^|[ -~])ー(?=[a-z\d])/g, '$1-');
   return foldKatakana(folded).trim();
 }
 
@@ -44,7 +48,7 @@ export function meaningKey(text: string): string {
   const folded = foldText(text);
   const key = folded
     .replace(/(\d)[, ](?=\d{3}(?!\d))/g, '$1')
-    .replace(/(^|\s)(-?)\.(?=\d)/g, '$1$20.')
+    .replace(/(?:^|\s)-?\.(?=\d)/g, start => start.replace('.', '0.'))
     .replace(NUMBER_OR_TEXT, (part, number?: string) => number ?? withoutPunctuation(part))
     .replace(/\s+/g, ' ')
     .trim();
@@ -63,7 +67,10 @@ export function readingKey(text: string): string {
 /** The keys under which an answer to some other item can find this subject. */
 export function answerKeys(subject: SubjectCore): string[] {
   const keys = new Set([
-    ...acceptedMeanings(subject).map(meaningKey),
+    // A whitelist entry in kana would be taken for a reading.
+    ...acceptedMeanings(subject)
+      .map(meaningKey)
+      .filter(key => !PLAIN_HIRAGANA.test(key)),
     ...acceptedReadings(subject).map(readingKey),
   ]);
   keys.delete('');

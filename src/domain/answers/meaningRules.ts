@@ -1,15 +1,10 @@
-import { kindOf, type SubjectCore } from '../subject';
-import {
-  acceptedMeanings,
-  acceptedReadings,
-  listedReadings,
-  taughtMeanings,
-} from './acceptedAnswers';
+import { kindOf } from '../subject';
+import { acceptedMeanings, acceptedReadings, listedReadings } from './acceptedAnswers';
 import { showsCharacters, type Attempt, type Rule } from './attempt';
 import { miscountsN } from './kanaSlips';
 import { foldText, hasMeaning, hasReading, meaningKey, readingKey } from './keys';
 import { changesNumberWord } from './numbers';
-import { isSameWording, nearMisses, type NearMiss } from './tolerance';
+import { isSameWording, nearMisses } from './tolerance';
 import { retry, WRONG } from './verdict';
 
 const JAPANESE = /[々ぁ-ゖ㐀-鿿]/;
@@ -90,26 +85,18 @@ const kanjiWithTo: Rule = ({ subject, synonyms }, key) =>
     ? retry('kanjiWithTo', 'This is a kanji, so its meaning has no “to”.')
     : null;
 
-/** A whitelist that holds "colour" beside the meaning "Color" gives a spelling, not another word. */
-function listsAsVariant(owner: SubjectCore, key: string, miss: NearMiss): boolean {
-  return !hasMeaning(taughtMeanings(owner), key) && hasMeaning(taughtMeanings(owner), miss.key);
-}
-
-function isDifferentWord({ owners }: Attempt, key: string, miss: NearMiss): boolean {
-  if (isSameWording(key, miss.key)) return false;
-  return (
-    changesNumberWord(key, miss.key) ||
-    owners.some(owner => !listsAsVariant(owner.subject, key, miss))
-  );
-}
+const differentWord: Rule = (attempt, key) => {
+  const misses = nearMisses(attempt, key);
+  const [nearest] = misses;
+  if (!nearest || misses.some(miss => isSameWording(key, miss.key))) return null;
+  return attempt.owners.length > 0 || changesNumberWord(key, nearest.key)
+    ? retry('differentWord', 'That spells a different word. Check it and try again.')
+    : null;
+};
 
 const typo: Rule = (attempt, key) => {
-  const misses = nearMisses(attempt, key);
-  if (misses.length === 0) return null;
-  const forgiven = misses.find(miss => !isDifferentWord(attempt, key, miss));
-  return forgiven
-    ? { verdict: 'close', matched: forgiven.text }
-    : retry('differentWord', 'That spells a different word. Check it and try again.');
+  const [nearest] = nearMisses(attempt, key);
+  return nearest ? { verdict: 'close', matched: nearest.text } : null;
 };
 
 export const MEANING_RULES: Rule[] = [
@@ -122,5 +109,6 @@ export const MEANING_RULES: Rule[] = [
   homophone,
   verbWithoutTo,
   kanjiWithTo,
+  differentWord,
   typo,
 ];

@@ -3,7 +3,7 @@ import { editDistance } from './editDistance';
 const NUMBER_WORDS = new Set(
   `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
   sixteen seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety
-  hundred thousand million billion trillion once twice thrice
+  hundred thousand million billion trillion once twice thrice half both
   first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth
   fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth thirtieth fortieth
   fiftieth sixtieth seventieth eightieth ninetieth hundredth thousandth millionth billionth`.split(

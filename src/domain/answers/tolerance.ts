@@ -12,7 +12,7 @@ export function tolerance(length: number): number {
   return Math.floor(length / 7) + 2;
 }
 
-export interface NearMiss {
+interface NearMiss {
   /** The accepted meaning, as stored. */
   text: string;
   key: string;
