@@ -1,3 +1,4 @@
+import { smallCourseFile } from '../../../stand-in/smallCourseFile';
 import { phone } from '../../../testing/phone/phone';
 import { createFiles } from './createFiles';
 
@@ -18,16 +19,23 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ['mp3', 'ID3 sound'],
-  ['mp3', new Uint8Array([0xff, 0xfb, 0x90, 0x00])],
-  ['wav', 'RIFF sound'],
-])('a recording is kept as .%s and found offline after a relaunch', async (extension, body) => {
+  ['a tag', 'ID3 sound'],
+  ['a frame', new Uint8Array([0xff, 0xfb, 0x90, 0x00])],
+])('a recording that begins with %s is found offline after a relaunch', async (_, body) => {
   serve(body);
   const location = await createFiles().recording(url('tree'));
-  expect(location).toMatch(new RegExp(`^[\\w/-]+\\.${extension}$`));
+  expect(location).toMatch(/^[\w/-]+\.mp3$/);
   goOffline();
   expect(await createFiles().recording(url('tree'))).toBe(location);
   expect(await createFiles().recording(url('Tree'))).toBeNull();
+});
+
+test('the stand-in’s recordings and images are accepted', async () => {
+  serve(smallCourseFile('small-audio-1')!.body);
+  expect(await createFiles().recording(url('tree'))).not.toBeNull();
+  const xml = smallCourseFile('small-image-1')!.body;
+  serve(xml);
+  expect(await createFiles().image(url('stick'))).toEqual({ kind: 'svg', xml });
 });
 
 test('requests for one URL at once share one download', async () => {

@@ -25,14 +25,13 @@ export function createFiles(): Files {
 
 async function image(url: string): Promise<RadicalImage> {
   const path = `${IMAGES}/${fileName(url)}.svg`;
-  if (!(await exists(path))) {
-    await download(url, IMAGES, async file => (isSvg(await readFile(file)) ? path : null));
-  }
+  if (!(await exists(path))) await download(url, path, isSvg);
   return { kind: 'svg', xml: await readFile(path) };
 }
 
 // By its first element, since a captive portal's page may well hold an SVG logo.
-function isSvg(text: string) {
+async function isSvg(file: string) {
+  const text = await readFile(file);
   return /<(\w+)/.exec(text.replace(/<!--[\s\S]*?-->/g, ''))?.[1] === 'svg';
 }
 

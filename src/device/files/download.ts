@@ -16,24 +16,25 @@ export function fileName(url: string): string {
 }
 
 /**
- * Downloads to a temporary name, then moves the file to the path that `keepAs` gives for it.
- * Rejects, leaving nothing behind, if the download fails or `keepAs` gives null.
+ * Downloads to a temporary name, moves the file into place if it is the right kind, and gives its
+ * size in bytes. Otherwise it rejects and leaves nothing behind.
  */
 export async function download(
   url: string,
-  folder: string,
-  keepAs: (temporary: string) => Promise<string | null>,
-): Promise<{ path: string; bytes: number }> {
+  path: string,
+  isRightKind: (file: string) => Promise<boolean>,
+) {
   // The native code takes every response to be an HTTP one.
   if (!/^https?:\/\//i.test(url)) throw new Error('Not a web address.');
-  await mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
-  const temporary = `${folder}/${++attempts}.part`;
+  await mkdir(path.slice(0, path.lastIndexOf('/')), { NSURLIsExcludedFromBackupKey: true });
+  const temporary = `${path}.${++attempts}.part`;
   try {
     const { statusCode, bytesWritten } = await transfer(url, temporary);
-    const path = statusCode === 200 ? await keepAs(temporary) : null;
-    if (path === null) throw new Error('The response is not the file that was asked for.');
+    if (statusCode !== 200 || !(await isRightKind(temporary))) {
+      throw new Error('The response is not the file that was asked for.');
+    }
     await moveFile(temporary, path);
-    return { path, bytes: bytesWritten };
+    return bytesWritten;
   } catch (error) {
     await unlink(temporary).catch(() => undefined);
     throw error;

@@ -5,31 +5,22 @@ const LIMIT_BYTES = 50_000_000;
 /** Listing the folder is slow, so it is trimmed to this much below the limit, this often. */
 const HEADROOM_BYTES = 5_000_000;
 
-/** How each format begins. iOS picks a decoder by extension, which the course's URLs lack. */
-const FORMATS = [
-  { extension: 'mp3', signature: /^(ID3|\xff[\xe0-\xff])/ },
-  { extension: 'wav', signature: /^RIFF/ },
-];
+/** A tag or a frame header. The course gives only MP3, the one format that both phones play. */
+const MP3_START = /^(ID3|\xff[\xe0-\xff])/;
 
 /** Gives the path of a URL's recording. Those unused for longest make room for new ones. */
 export function recordingCache(folder: string): (url: string) => Promise<string> {
   let bytesSinceTrim = Infinity;
 
   return async url => {
-    const stem = `${folder}/${fileName(url)}`;
-    for (const { extension } of FORMATS) {
-      const cached = `${stem}.${extension}`;
-      if (await exists(cached)) {
-        await touch(cached, new Date());
-        return cached;
-      }
+    // iOS picks a decoder by extension, which the course's URLs lack.
+    const path = `${folder}/${fileName(url)}.mp3`;
+    if (await exists(path)) {
+      await touch(path, new Date());
+      return path;
     }
 
-    const { path, bytes } = await download(url, folder, async temporary => {
-      const start = await read(temporary, 4, 0, 'ascii');
-      const format = FORMATS.find(({ signature }) => signature.test(start));
-      return format ? `${stem}.${format.extension}` : null;
-    });
+    const bytes = await download(url, path, isMp3);
     bytesSinceTrim += bytes;
     if (bytesSinceTrim >= HEADROOM_BYTES) {
       bytesSinceTrim = 0;
@@ -38,6 +29,10 @@ export function recordingCache(folder: string): (url: string) => Promise<string>
     }
     return path;
   };
+}
+
+async function isMp3(file: string) {
+  return MP3_START.test(await read(file, 3, 0, 'ascii'));
 }
 
 async function trim(folder: string) {
