@@ -94,6 +94,13 @@ describe('accounts with their own wording', () => {
     expect(bestCase(levelOf([radical(1, lesson)]), now)).toEqual({ kind: 'noKanji' });
   });
 
+  test('a kanji whose component has moved to a later level is one that cannot pass', () => {
+    const stranded = [radical(1, null, { level: 9 }), kanji(2, null, { componentIds: [1] })];
+    expect(bestCase(levelOf(stranded), now)).toEqual({ kind: 'blocked', progress });
+    const withSpare = levelOf([...stranded, ...several(9, 10, due(1, 200))]);
+    expect(bestCase(withSpare, now)).toMatchObject({ at: hours(200 + 78) });
+  });
+
   test('a finished level 60 has no date', () => {
     const level = levelOf([kanji(1, passed, { level: 60 })], { level: 60 });
     expect(bestCase(level, now)).toEqual({ kind: 'passed', progress: { ...progress, passed: 1 } });

@@ -18,6 +18,8 @@ export type BestCase =
   | { kind: 'vacation'; progress: LevelProgress }
   /** Enough kanji have passed: level 60 is done, or the service has yet to report the next. */
   | { kind: 'passed'; progress: LevelProgress }
+  /** Too many kanji wait for components that the course has moved to a later level. */
+  | { kind: 'blocked'; progress: LevelProgress }
   /** `lastLevel` finishes the course. `lastGrantedLevel` finishes what the subscription covers. */
   | { kind: 'nextLevel' | 'lastLevel' | 'lastGrantedLevel'; progress: LevelProgress; at: number };
 
@@ -32,7 +34,7 @@ export function earliestPass(climber: Climber, from: number): number {
   return at;
 }
 
-export function earliestLevelUp({ progress, kanji }: Climb, now: number): number {
+function earliestLevelUp({ progress, kanji }: Climb, now: number): number {
   return levelUpTime(
     progress,
     kanji.map(climber => earliestPass(climber, now)),
@@ -49,6 +51,7 @@ export function bestCase(level: Level, now: number): BestCase {
   if (progress.passed >= progress.needed) return { kind: 'passed', progress };
   if (learner.vacationStartedAt !== null) return { kind: 'vacation', progress };
   const at = earliestLevelUp(climb, now);
+  if (at === Infinity) return { kind: 'blocked', progress };
   if (learner.level === LAST_LEVEL) return { kind: 'lastLevel', progress, at };
   if (learner.level === learner.maxLevelGranted) return { kind: 'lastGrantedLevel', progress, at };
   return { kind: 'nextLevel', progress, at };

@@ -46,6 +46,7 @@ export interface Climber {
 /** What stands between the learner and the next level. */
 export interface Climb {
   progress: LevelProgress;
+  /** Without any that waits for a component which the course has moved to a later level. */
   kanji: Climber[];
   /** Every blocker of those kanji, once. */
   radicals: Climber[];
@@ -80,7 +81,7 @@ export function climbOf({ learner, items, systems }: Level): Climb {
     .filter(item => item.type === 'radical' && !hasPassed(item))
     .map(item => climberOf(item, []));
   const all = sorted.filter(item => item.type === 'kanji' && item.level === learner.level);
-  const kanji = all
+  const unpassed = all
     .filter(item => !hasPassed(item))
     .map(item =>
       climberOf(
@@ -88,9 +89,12 @@ export function climbOf({ learner, items, systems }: Level): Climb {
         radicals.filter(radical => item.componentIds.includes(radical.item.id)),
       ),
     );
+  const kanji = unpassed.filter(({ blockers }) =>
+    blockers.every(({ item, locked }) => !locked || item.level <= learner.level),
+  );
   return {
     progress: {
-      passed: all.length - kanji.length,
+      passed: all.length - unpassed.length,
       total: all.length,
       needed: Math.ceil((9 * all.length) / 10),
     },
@@ -99,7 +103,7 @@ export function climbOf({ learner, items, systems }: Level): Climb {
   };
 }
 
-/** Given when each of the climb's kanji passes, when enough of them have. */
+/** Given when each of the climb's kanji passes, when enough of them have. Infinity if never. */
 export function levelUpTime({ passed, needed }: LevelProgress, passTimes: number[]): number {
-  return Float64Array.from(passTimes).sort()[needed - passed - 1] ?? -Infinity;
+  return Float64Array.from(passTimes).sort()[needed - passed - 1] ?? Infinity;
 }
