@@ -1,6 +1,6 @@
 // Builds the app into FOLDER/app and the launcher into FOLDER/launcher.mjs.
 // Usage: tsx web/build.mts [--if-stale] [FOLDER]
-import { readdirSync, rmSync, statSync } from 'node:fs';
+import { readdirSync, rmSync, statSync, utimesSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { build } from 'vite';
@@ -29,6 +29,7 @@ function isStale() {
 
 if (!values['if-stale'] || isStale()) {
   console.error('Building the browser app…');
+  const startedAt = new Date();
   // The launcher comes last, so that a build which stops half way counts as stale.
   rmSync(launcher, { force: true });
   // A caller's NODE_ENV, such as a test runner's, would give React's slower development build.
@@ -54,4 +55,6 @@ if (!values['if-stale'] || isStale()) {
       },
     },
   });
+  // A source saved during the build may have missed it.
+  utimesSync(launcher, startedAt, startedAt);
 }

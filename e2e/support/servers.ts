@@ -1,5 +1,6 @@
 import type { HttpBindings } from '@hono/node-server';
 import { join } from 'node:path';
+import { serveFile } from '../../stand-in/api/files';
 import type { SubjectResource } from '../../stand-in/course/subjectResource';
 import { listen } from '../../stand-in/listen';
 import { createStandIn, type StandInOptions } from '../../stand-in/standIn';
@@ -32,10 +33,9 @@ export async function startServers(course: Course, settings: StandInSettings) {
     });
     return listener;
   }
-  const askStandIn = (request: Request) => state.intercept(request, () => standIn.fetch(request));
 
-  const api = await serve(askStandIn);
-  const files = await serve(askStandIn);
+  const api = await serve(request => state.intercept(request, () => standIn.serveApi(request)));
+  const files = await serve(request => state.intercept(request, async () => serveFile(request)));
   const standIn = createStandIn({
     ...settings,
     subjects: course(files.origin),
