@@ -1,5 +1,5 @@
 /** Levels before this one hold only what written/ gives them. */
-export const FIRST_FILLED_LEVEL = 1;
+export const FIRST_FILLED_LEVEL = 5;
 
 const LAST_LEVEL = 60;
 

@@ -6,7 +6,8 @@ import { partsWithin, type Shape, shapeOf } from './sources/kanjivg';
 import { commonFrom, type Row, type Written } from './sources/written';
 
 /** A kanji also serves as a radical once this many others contain it. */
-const USES_TO_BE_A_RADICAL = 3;
+const USES_TO_BE_A_RADICAL = 2;
+const LONE_STROKES = '一丨丿丶亅';
 
 function shapesIn(text: string): Shape[] {
   const shape = shapeOf(text);
@@ -16,6 +17,15 @@ function shapesIn(text: string): Shape[] {
 function largestKnownParts(shape: Shape, known: Set<string>): string[] {
   if (shape.element && known.has(shape.element)) return [shape.element];
   return shape.children.flatMap(child => largestKnownParts(child, known));
+}
+
+/** Lone strokes are noise beside larger parts. */
+function foundParts(text: string, known: Set<string>): string[] {
+  const shape = shapeOf(text);
+  const parts = [...new Set(shape ? largestKnownParts(shape, known) : [])];
+  const larger = parts.filter(part => !LONE_STROKES.includes(part));
+  if (larger.length > 1) return larger;
+  return parts.length > 0 ? parts : [text];
 }
 
 /** A row's `@strokes 学 1-5`, or else the character's own strokes, alone or inside a kanji. */
@@ -38,9 +48,7 @@ function splitKanji(kanji: KanjiEntry[], written: Written): Map<KanjiEntry, stri
   return new Map(
     kanji.map(entry => {
       const given = written.kanji.find(row => row.text === entry.text)?.parts?.split(' ');
-      const shape = shapeOf(entry.text);
-      const found = given ?? (shape ? largestKnownParts(shape, known) : []);
-      return [entry, found.length > 0 ? [...new Set(found)] : [entry.text]];
+      return [entry, given ?? foundParts(entry.text, known)];
     }),
   );
 }
