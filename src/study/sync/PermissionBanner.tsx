@@ -1,0 +1,20 @@
+import { useSyncStatus } from '../../state/useApp';
+import { Banner } from '../../ui/Banner';
+import { plural } from '../../ui/format';
+import { useNavigator } from '../routes';
+
+/** Names what the token may not do, from the first refusal on. */
+export function PermissionBanner() {
+  const navigator = useNavigator();
+  const missing = useSyncStatus('missingPermissions');
+  if (missing.length === 0) return null;
+  return (
+    <Banner
+      variant="warning"
+      icon="key"
+      message={`Your token lacks the ${missing.join(' and ')} ${plural(missing.length, 'permission')}`}
+      detail="Your work is kept here, and uploads once the token allows it."
+      action={{ label: 'Replace token', onPress: () => navigator.navigate('ReplaceToken') }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { SyncStatus } from '../../state/syncing';
+import { formatCount } from '../../ui/format';
+
+export const PROBLEMS: Record<
+  NonNullable<SyncStatus['problem']>,
+  { message: string; detail: string }
+> = {
+  unreachable: {
+    message: "Can't reach the course service",
+    detail: 'You can keep studying. Your work is kept here and uploads when the service is back.',
+  },
+  hibernating: {
+    message: 'Your account is hibernating',
+    detail: 'Sign in on the WaniKani website to wake it, then sync again.',
+  },
+  revoked: {
+    message: 'Your token is no longer accepted',
+    detail: 'Connect again with a new one. Work that has not been uploaded is kept.',
+  },
+  storage: {
+    message: 'Can’t save to this device',
+    detail: 'Its storage may be full. Free some space, then sync again.',
+  },
+};
+
+/** "3 results", "1 synonym or note", "3 results and 2 synonyms or notes" */
+export function describeUnsent({ results, edits }: { results: number; edits: number }): string {
+  return [
+    results > 0 && formatCount(results, 'result'),
+    edits > 0 && formatCount(edits, 'synonym or note', 'synonyms or notes'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
