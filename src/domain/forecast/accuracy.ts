@@ -8,11 +8,15 @@ const USUAL_MISS_SHARE = 0.14;
 /** How many answers that assumption is worth. */
 const USUAL_ANSWERS = 12;
 /** An item's own record outweighs the learner's mean after this many misses. Less trusts it more. */
-const ITEM_MISSES = 6;
+const ITEM_MISSES = 3;
 /** A type's record outweighs the other types' after about this many items. */
 const TYPE_ITEMS = 3;
 /** Recent history outweighs the service's lifetime statistics after this many answers. */
 const HISTORY_ANSWERS = 300;
+/** See `repeatFactor`. Having just seen the answer helps. */
+const USUAL_REPEAT_FACTOR = 0.6;
+/** How many misses that assumption is worth. */
+const USUAL_MISSES = 30;
 /** How far a learner's miss share strays from level to level, relative to itself. */
 const DRIFT = 0.1;
 /** No item is taken to be harder than this, since even a leech is learned in the end. */
@@ -87,11 +91,12 @@ export function learnAccuracy(statistics: StatisticGroup[], slots: StudySlot[]):
 /** The service counts misses, but only the history says how many reviews they were spread over. */
 function repeatFactorOf(slots: StudySlot[], right: number, wrong: number): number {
   const finished = sum(slots, slot => slot.finishedItems);
-  if (finished === 0 || right === 0 || wrong === 0) return 1;
+  if (finished === 0 || right === 0 || wrong === 0) return USUAL_REPEAT_FACTOR;
   const cleanShare = sum(slots, slot => slot.cleanItems) / finished;
   const firstMisses = right * (1 - cleanShare ** (finished / right));
   const factor = (1 - firstMisses / wrong) / (wrong / (right + wrong));
-  return Math.min(1, Math.max(0, shrunk(factor * wrong, wrong, 1, 30)));
+  const believed = shrunk(factor * wrong, wrong, USUAL_REPEAT_FACTOR, USUAL_MISSES);
+  return Math.min(1, Math.max(0, believed));
 }
 
 /** An item's miss share, shrunk towards the learner's, and its relative standard deviation. */

@@ -48,7 +48,7 @@ describe('study hours', () => {
   });
 
   test('are learned in local time, a long sitting counting once', () => {
-    const slots = dailySlots(10, [1.5, 1.75, 2.5, 15]);
+    const slots = dailySlots(10, [1.5, 1.75, 2.25, 2.5, 15]);
     expect(usualHours(habitsOf({ slots }, zoneNamed('Asia/Kolkata')).routines)).toEqual([7, 20]);
   });
 

@@ -1,9 +1,12 @@
 import type { StudySlot } from '../history';
-import { floorToHour, HOUR } from '../time';
+import { HOUR } from '../time';
 import { localDay, noonOf, timeOfDay, type Zone } from './zone';
 
 /** This many days off in a row are a break, which says nothing about an ordinary week. */
 const BREAK_DAYS = 5;
+/** Slots less than this far apart are one sitting, which reviews what was due when it began. */
+const PAUSE = HOUR;
+const LONGEST_SITTING = 3 * HOUR;
 
 /** The local times of one day's sittings, in order, in milliseconds after 00:00. Empty if missed. */
 type StudyDay = number[];
@@ -32,11 +35,13 @@ const USUAL_ROUTINES: Routine[] = [
 /** The whole days since the first slot, missed ones included, less any breaks. */
 function pastDays(slots: StudySlot[], today: number, zone: Zone): Routine {
   const byDay = new Map<number, StudyDay>();
-  let lastHour = NaN;
+  let begunAt = -Infinity;
+  let lastAt = -Infinity;
   for (const at of slots.map(slot => slot.at).sort((a, b) => a - b)) {
-    // Nothing new falls due within an hour.
-    if (floorToHour(at) === lastHour) continue;
-    lastHour = floorToHour(at);
+    const goesOn = at - lastAt < PAUSE && at - begunAt < LONGEST_SITTING;
+    lastAt = at;
+    if (goesOn) continue;
+    begunAt = at;
     const day = localDay(at, zone);
     if (day < today) byDay.set(day, [...(byDay.get(day) ?? []), timeOfDay(at, zone)]);
   }
@@ -71,12 +76,7 @@ export function learnRoutines(
 /** The local hours, 0 to 23, that best sum up the routines: as many as a day has sittings. */
 export function usualHours(routines: Routine[]): number[] {
   const days = routines.flat().filter(day => day.length > 0);
-  // A sitting that runs into the next hour is one sitting.
-  const starts = days.flatMap(day =>
-    day
-      .map(time => Math.floor(time / HOUR))
-      .filter((hour, index, hours) => hours[index - 1] !== hour - 1),
-  );
+  const starts = days.flat().map(time => Math.floor(time / HOUR));
   const counts = new Map<number, number>();
   for (const hour of starts) counts.set(hour, (counts.get(hour) ?? 0) + 1);
   const hours: number[] = [];
