@@ -60,5 +60,5 @@ export async function checkBundle(platform: Platform, scratch: string) {
     bytecode,
     bundle,
   ]);
-  return `${modules.length} modules, ${megabytes(bundle)} minified, ${megabytes(bytecode)} as bytecode`;
+  return `${modules.length} modules, ${megabytes(bundle)} as JavaScript, ${megabytes(bytecode)} as bytecode`;
 }
