@@ -1,4 +1,5 @@
 // Usage: npx tsx tools/data/strokes.ts
+import { svgPathProperties } from 'svg-path-properties';
 import { packStrokes, STEPS_PER_UNIT, strokesKey } from '../../src/data/packedStrokes';
 import { readKanjiVg } from './kanjivg';
 import { shardModules, writeGenerated } from './output';
@@ -12,34 +13,14 @@ these files.
 
 Changes: only the stroke paths are kept, with their coordinates rounded and packed.`;
 
-type Pair = [x: number, y: number];
-
-function pairsIn(text: string): Pair[] {
-  const numbers = (text.match(/-?(\d+\.?\d*|\.\d+)/g) ?? []).map(Number);
-  return numbers.flatMap((x, index): Pair[] => (index % 2 ? [] : [[x, numbers[index + 1] ?? NaN]]));
-}
-
 /** The start, then two control points and an end for each curve, all absolute. */
-function controlPoints(path: string): Pair[] {
-  const points: Pair[] = [];
-  for (const [, command = '', text = ''] of path.matchAll(/([a-z])([^a-z]*)/gi)) {
-    const size = { m: 1, s: 2, c: 3 }[command.toLowerCase()];
-    if (!size || (size === 1) !== (points.length === 0)) throw new Error(`Cannot pack ${path}`);
-    const pairs = pairsIn(text);
-    while (pairs.length > 0) {
-      const [x, y] = points.at(-1) ?? [0, 0];
-      const [controlX, controlY] = points.at(-2) ?? [x, y];
-      if (size === 2) points.push([2 * x - controlX, 2 * y - controlY]);
-      const relative = command === command.toLowerCase();
-      for (const pair of pairs.splice(0, size)) {
-        points.push(relative ? [x + pair[0], y + pair[1]] : pair);
-      }
-    }
-  }
-  if (points.length % 3 !== 1 || points.flat().some(Number.isNaN)) {
-    throw new Error(`Cannot pack ${path}`);
-  }
-  return points;
+function controlPoints(path: string): number[][] {
+  return new svgPathProperties(path).getParts().flatMap(({ start, details }, index) => {
+    if (details[0] !== 'C') throw new Error(`Only curves can be packed: ${path}`);
+    const [, ...numbers] = details;
+    const points = [numbers.slice(0, 2), numbers.slice(2, 4), numbers.slice(4)];
+    return index === 0 ? [[start.x, start.y], ...points] : points;
+  });
 }
 
 /** Rounds before taking differences, so that the error does not add up along a stroke. */
