@@ -1,4 +1,5 @@
 import type { Entry, KanjiEntry, RadicalEntry, WordEntry } from './entry';
+import { isHeardIn } from './isHeardIn';
 
 // The text of subjects that have none written. It claims nothing that the dictionaries do not.
 
@@ -42,7 +43,7 @@ export function kanjiMeaningMnemonic(kanji: KanjiEntry, parts: Entry[]): string 
 export function kanjiReadingMnemonic(kanji: KanjiEntry, users: Entry[]): string {
   const example = users.find(
     (user): user is WordEntry =>
-      user.type === 'vocabulary' && user.readings[0].includes(kanji.readings[0]),
+      user.type === 'vocabulary' && isHeardIn(user, kanji.text, kanji.readings[0]),
   );
   const heard = example
     ? `You can hear it in ${spelt(example)}, read ${tag('ja', example.readings[0])}.`
@@ -71,22 +72,27 @@ export function wordMeaningMnemonic(word: WordEntry, parts: Entry[]): string {
 }
 
 export function wordReadingMnemonic(word: WordEntry, parts: Entry[]): string {
-  const known = parts.flatMap(part => {
-    const reading =
-      part.type === 'kanji' && part.readings.find(text => word.readings[0].includes(text));
-    return reading ? [`${tag('ja', reading)} for ${tag('ja', part.text)}`] : [];
-  });
-  const help =
-    known.length > 0
-      ? `You have already learnt ${list(known)}.`
-      : 'That is not quite what you learnt with the kanji, so say it aloud a few times.';
-  return `It is read ${readAs(word)}. ${help}`;
+  const heard = (readingsOf: (kanji: KanjiEntry) => string[] | undefined) =>
+    parts.flatMap(part => {
+      if (part.type !== 'kanji') return [];
+      const reading = readingsOf(part)?.find(text => isHeardIn(word, part.text, text));
+      return reading ? [`${tag('ja', reading)} for ${tag('ja', part.text)}`] : [];
+    });
+  const start = `It is read ${readAs(word)}.`;
+  const learnt = heard(kanji => kanji.readings);
+  if (learnt.length > 0) return `${start} You have already learnt ${list(learnt)}.`;
+  const native = heard(kanji => kanji.otherReadings.kunyomi);
+  if (native.length > 0) return `${start} This uses the kun’yomi: ${list(native)}.`;
+  return `${start} That is not quite what you learnt with the kanji, so say it aloud a few times.`;
 }
 
 // Each quotes the word rather than using it, since no frame is natural for every verb or noun.
 const SENTENCES = {
   verb: ['「…」という動詞の使い方を練習しました。', 'I practised using the verb “…”.'],
-  action: ['「…」に「する」を付けると、動詞になります。', 'Adding する to “…” makes it a verb.'],
+  action: [
+    '「…」に「する」を付けると、動詞になります。',
+    'Adding する turns the word for “…” into a verb.',
+  ],
   adjective: ['「…」という形容詞で文を作りました。', 'I made a sentence with the adjective “…”.'],
   word: ['今日、「…」という言葉を覚えました。', 'Today I learnt the word for “…”.'],
 } as const;

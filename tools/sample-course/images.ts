@@ -64,6 +64,7 @@ export function radicalImages(id: number, strokes: string[], extras: boolean): C
     input: styledSvg(id, paths, '#000'),
   });
   const images: CharacterImage[] = [
+    styled,
     svgImage(`${OPEN}${paths.map(path => `<path d="${path}"/>`).join('')}</svg>`, false),
     {
       url: pack('image/png', png),
@@ -75,5 +76,5 @@ export function radicalImages(id: number, strokes: string[], extras: boolean): C
       },
     },
   ];
-  return images.toSpliced(id % 3, 0, styled);
+  return images.concat(images.splice(0, id % images.length));
 }

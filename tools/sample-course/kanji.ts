@@ -1,4 +1,5 @@
 import type { KanjiEntry, ReadingType, WordEntry } from '../../stand-in/course/entry';
+import { isHeardIn } from '../../stand-in/course/isHeardIn';
 import { idOf } from './ids';
 import { FILLED_LEVELS } from './levels';
 import { meaningsFrom } from './meanings';
@@ -19,7 +20,8 @@ export function placeKanji(dictionary: Dictionary, written: Written): Map<string
   for (const { text, level } of written.kanji) if (level) levels.set(text, level);
   const queue = [...dictionary.values()]
     .filter(({ text, difficulty }) => difficulty < Infinity && !levels.has(text) && shapeOf(text))
-    .filter(kanji => kanji.meanings.length > 0)
+    // The one Jōyō kanji beyond U+FFFF, 𠮟, is in few fonts.
+    .filter(kanji => kanji.meanings.length > 0 && kanji.text.length === 1)
     .sort((a, b) => a.difficulty - b.difficulty);
   for (const level of FILLED_LEVELS) {
     for (const { text } of queue.splice(0, PER_LEVEL)) levels.set(text, level);
@@ -29,11 +31,7 @@ export function placeKanji(dictionary: Dictionary, written: Written): Map<string
 
 /** Teaches the on'yomi that the course's words use most, or a kun'yomi if they use none. */
 function chooseReadings(text: string, readings: Readings, words: WordEntry[]) {
-  const uses = (reading: string) =>
-    words.filter(({ text: spelling, readings: [said] }) => {
-      if (spelling.startsWith(text)) return said.startsWith(reading);
-      return spelling.endsWith(text) ? said.endsWith(reading) : said.includes(reading);
-    }).length;
+  const uses = (reading: string) => words.filter(word => isHeardIn(word, text, reading)).length;
   const isHeard = (type: ReadingType) => readings[type].some(reading => uses(reading) > 0);
   const taught: ReadingType =
     readings.onyomi.length === 0 || (!isHeard('onyomi') && isHeard('kunyomi'))
@@ -67,6 +65,10 @@ function otherReadings(known: Readings, accepted: string[], row: Row | undefined
   return others;
 }
 
+function listedMeanings(listed: string[], better: string | undefined) {
+  return better ? meaningsFrom([better], listed) : meaningsFrom(listed);
+}
+
 /** Every kanji, still without its radicals and look-alikes. */
 export function kanjiEntries(
   levels: Map<string, number>,
@@ -74,12 +76,16 @@ export function kanjiEntries(
   written: Written,
   words: WordEntry[],
 ): KanjiEntry[] {
+  const pairs = written['primary-meanings'].flatMap(row => listIn(row, 'text'));
+  const better = new Map(pairs.map(pair => [pair.charAt(0), pair.slice(2)]));
   return [...levels].map(([text, level]) => {
     const id = idOf('kanji', text);
     const row = written.kanji.find(each => each.text === text);
     const listed = dictionary.get(text);
     const known = listed?.readings ?? { onyomi: [], kunyomi: [], nanori: [] };
-    const meanings = row?.meanings ? commonFrom(row) : meaningsFrom(listed?.meanings ?? []);
+    const meanings = row?.meanings
+      ? commonFrom(row)
+      : listedMeanings(listed?.meanings ?? [], better.get(text));
     if (!meanings) throw new Error(`${text} has no meaning`);
     const users = words.filter(word => word.parts.includes(id));
     const chosen = row?.readings ? writtenReadings(row, known) : chooseReadings(text, known, users);

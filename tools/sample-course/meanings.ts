@@ -23,7 +23,7 @@ export function answerable(gloss: string): string | null {
 }
 
 const SHOWN = 3;
-const WHITELISTED = 4;
+const WHITELISTED = 5;
 
 /** Shows the first few answers and quietly accepts some more. Null if there are none. */
 export function meaningsFrom(shown: string[], further: string[] = []) {

@@ -9,7 +9,8 @@ import { commonFrom, listIn, markup, type Row, type Written } from './sources/wr
 type KanjiLevels = Map<string, number>;
 
 const PER_LEVEL = 105;
-const PER_NEW_KANJI = 2;
+/** Newspapers, which the ranks come from, favour compounds over everyday words like 食べる. */
+const ONE_KANJI_WEIGHT = { inflecting: 0.1, other: 0.4 };
 
 const GRAMMAR: [RegExp, string][] = [
   [/^n(-t|-adv)?$/, 'noun'],
@@ -29,6 +30,7 @@ const GRAMMAR: [RegExp, string][] = [
 const UNSUITABLE = /^(uk|ateji|iK|ik|io|oK|ok|arch|obs|obsc|sl|vulg|derog|sens|X|vs-s|vz)$/;
 
 const kanjiIn = (text: string) => [...new Set(text.match(/[\p{Script=Han}々]/gu))];
+const hasOneKanji = ({ text }: { text: string }) => kanjiIn(text).length === 1;
 const suits = (sense: DictionaryWord['senses'][number]) =>
   !sense.tags.some(tag => UNSUITABLE.test(tag));
 
@@ -92,10 +94,13 @@ function candidate(homographs: DictionaryWord[], levels: KanjiLevels) {
   );
   if (!meanings || grammar.length === 0) return null;
   const base = baseEntry(word.text, [word.reading, ...rivals.map(each => each.reading)], levels);
-  return { rarity: word.rarity, entry: { ...base, ...meanings, grammar: [...new Set(grammar)] } };
+  const weight =
+    ONE_KANJI_WEIGHT[isVerb || grammar.includes('い adjective') ? 'inflecting' : 'other'];
+  const rarity = word.rarity * (hasOneKanji(word) ? weight : 1);
+  return { rarity, entry: { ...base, ...meanings, grammar: [...new Set(grammar)] } };
 }
 
-/** The written words, then on each later level a couple for every new kanji and the commonest. */
+/** The written words, then on each later level two for every new kanji, and the commonest. */
 export function wordEntries(
   dictionary: DictionaryWord[],
   levels: KanjiLevels,
@@ -108,8 +113,7 @@ export function wordEntries(
   const entries = written.words.map(row =>
     writtenEntry(row, bySpelling.get(row.text.replace('〜', '')) ?? [], levels),
   );
-  const leftOut = written['left-out'].flatMap(row => row.text.split(' '));
-  for (const text of [...leftOut, ...written.words.map(row => row.text)]) bySpelling.delete(text);
+  for (const { text } of written.words) bySpelling.delete(text);
 
   let waiting = [...bySpelling.values()]
     .flatMap(homographs => candidate(homographs, levels) ?? [])
@@ -119,9 +123,11 @@ export function wordEntries(
     const ready = waiting.filter(word => word.level <= level);
     const forNewKanji = [...levels]
       .filter(([, kanjiLevel]) => kanjiLevel === level)
-      .flatMap(([kanji]) =>
-        ready.filter(word => word.text.includes(kanji)).slice(0, PER_NEW_KANJI),
-      );
+      .flatMap(([kanji]) => {
+        const uses = ready.filter(word => word.text.includes(kanji));
+        const best = [uses.find(hasOneKanji), uses.find(word => !hasOneKanji(word))];
+        return best.filter(word => word !== undefined);
+      });
     const chosen = new Set([...new Set([...forNewKanji, ...ready])].slice(0, PER_LEVEL));
     for (const word of chosen) {
       entries.push({ id: idOf('word', word.text), ...word, level, parts: partsOf(word.text) });

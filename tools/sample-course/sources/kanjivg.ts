@@ -39,7 +39,8 @@ const strokesOf = (node: Node): string[] => node.g?.flatMap(strokesOf) ?? [node[
 
 function toShape(node: Node): Shape {
   return {
-    element: node[':@']?.['kvg:element'],
+    // KanjiVG names 攵 by its old form, which looks quite different.
+    element: node[':@']?.['kvg:element']?.replace('攴', '攵'),
     strokes: strokesOf(node),
     children: (node.g ?? []).filter(child => child.g).map(toShape),
   };

@@ -17,7 +17,7 @@ const COLUMNS = {
     'en',
   ],
   'look-alikes': ['text'],
-  'left-out': ['text'],
+  'primary-meanings': ['text'],
 } as const;
 const OPTIONS = [
   'hidden',
@@ -58,7 +58,7 @@ export function readWritten(): Written {
     kanji: [],
     words: [],
     'look-alikes': [],
-    'left-out': [],
+    'primary-meanings': [],
   };
   for (const file of readdirSync(FOLDER).sort()) {
     const sections = readFileSync(join(FOLDER, file), 'utf8').split(/^== /m).slice(1);
