@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -42,12 +42,11 @@ async function checkServes(command: string) {
 }
 
 async function checkInstalled(name: string, source: string) {
-  const folder = join(scratch, name);
-  mkdirSync(folder);
-  writeFileSync(join(folder, 'package.json'), '{}');
-  npm(folder, 'install', source);
-  assert(!existsSync(join(folder, 'node_modules/vite')), 'An installed copy needs no build tools.');
-  await checkServes(join(folder, 'node_modules/.bin', COMMAND));
+  const prefix = join(scratch, name);
+  npm(scratch, 'install', '--global', '--prefix', prefix, source);
+  const tools = join(prefix, 'lib/node_modules', COMMAND, 'node_modules/vite');
+  assert(!existsSync(tools), 'An installed copy needs no build tools.');
+  await checkServes(join(prefix, 'bin', COMMAND));
   console.log(`Installed from ${name}, it serves the app and the sample course.`);
 }
 

@@ -14,6 +14,8 @@ const japaneseFont: Plugin = {
   },
 };
 
+const rolldownOptions = { checks: { moduleLevelDirective: false, bundlerTimings: false } };
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   plugins: [japaneseFont],
@@ -23,12 +25,12 @@ export default defineConfig(({ mode }) => ({
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: { resolve: { extensions } },
   },
-  worker: { format: 'es' },
+  worker: { format: 'es', rolldownOptions },
   build: {
     emptyOutDir: true,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
-    rolldownOptions: { checks: { moduleLevelDirective: false } },
+    rolldownOptions,
   },
 }));
