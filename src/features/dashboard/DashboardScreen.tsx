@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { dashboardQuery } from '../../state/dashboard';
+import { useApp, useLearner, useSyncStatus } from '../../state/useApp';
+import { useQuery } from '../../state/useQuery';
+import { useNavigator } from '../../study/routes';
+import { SyncBanners } from '../../study/sync/SyncBanners';
+import { Button, IconButton } from '../../ui/Button';
+import { LoadingState } from '../../ui/EmptyState';
+import { formatAgo } from '../../ui/format';
+import { Screen } from '../../ui/Screen';
+import { Columns } from '../../ui/Stack';
+import { useLayout } from '../../ui/useLayout';
+import { FirstSync } from './FirstSync';
+import { HoursCard } from './HoursCard';
+import { LessonsCard } from './LessonsCard';
+import { LevelUpCard } from './LevelUpCard';
+import { ReviewsCard } from './ReviewsCard';
+import { VacationCard } from './VacationCard';
+
+export function DashboardScreen() {
+  const { syncing } = useApp();
+  const navigator = useNavigator();
+  const { wide } = useLayout();
+  const learner = useLearner();
+  const busy = useSyncStatus('activity') !== 'idle';
+  const figures = useQuery(dashboardQuery);
+  // The system's spinner is for a pull alone: a sync that starts by itself must move nothing.
+  const [pulled, setPulled] = useState(false);
+
+  function refresh() {
+    setPulled(true);
+    void syncing.sync().then(() => setPulled(false));
+  }
+
+  const synced = figures
+    ? `Synced ${formatAgo(figures.lastSyncAt, figures.now)}`
+    : 'Not synced yet';
+  const onVacation = !!learner && learner.vacationStartedAt !== null;
+  const practice = (
+    <Button
+      label="Practice"
+      icon="practice"
+      variant="quiet"
+      onPress={() => navigator.navigate('Practice')}
+    />
+  );
+
+  return (
+    <Screen
+      title={learner ? `Level ${learner.level}` : 'Dashboard'}
+      subtitle={busy || figures === undefined ? 'Syncing…' : synced}
+      action={
+        <IconButton
+          icon="refresh"
+          label="Refresh"
+          busy={busy}
+          onPress={() => void syncing.sync()}
+        />
+      }
+      width={wide && figures !== null ? 'wide' : 'readable'}
+      onRefresh={refresh}
+      refreshing={pulled}
+      testID="dashboard"
+    >
+      {figures === undefined && <LoadingState />}
+      {figures === null && <FirstSync />}
+      {figures && (
+        <>
+          <SyncBanners />
+          <Columns
+            left={
+              <>
+                {onVacation ? <VacationCard /> : <ReviewsCard {...figures} />}
+                {!onVacation && (
+                  <LessonsCard count={figures.lessons} main={figures.due.count === 0} />
+                )}
+                {wide && practice}
+              </>
+            }
+            right={
+              <>
+                <LevelUpCard {...figures} />
+                {!onVacation && <HoursCard hours={figures.hours} />}
+                {!wide && practice}
+              </>
+            }
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

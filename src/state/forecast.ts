@@ -1,0 +1,141 @@
+import type { Clock } from '../device/clock';
+import type { DecidingReviews } from '../domain/forecast/deciders';
+import { HABIT_DAYS, learnHabits } from '../domain/forecast/habits';
+import { intervalsOf } from '../domain/forecast/level';
+import { likelyDate } from '../domain/forecast/likelyDate';
+import { usualHours } from '../domain/forecast/routine';
+import { lessonLoad, workload, WORKLOAD_DAYS } from '../domain/forecast/workload';
+import { deviceZone, localDay, noonOf } from '../domain/forecast/zone';
+import { expectedAfter } from '../domain/outbox/expected';
+import type { Arrival } from '../domain/reminders/plan';
+import type { Settings } from '../domain/settings';
+import { DAY, floorToHour } from '../domain/time';
+import {
+  readArrivals,
+  readCurrentLevel,
+  readDueGroups,
+  readSlots,
+  readSrsSystemIds,
+  readStatisticGroups,
+  readUnsentResults,
+} from '../storage/forecast';
+import { readSrsSystems } from '../storage/schedule';
+import type { App } from './app';
+import { decidersOf, expectedLevel, SCHEDULE_TOPICS } from './levelUp';
+import type { Query } from './query';
+import { remembered } from './remembered';
+
+type StudyHours = Settings['studyHours'];
+
+const HABIT_TOPICS = ['learner', 'subjects', 'progress', 'history'] as const;
+const FORECAST_TOPICS = [...HABIT_TOPICS, 'outbox'] as const;
+
+/** Milliseconds of work between frames. */
+const SLICE = 5;
+
+const habitsQuery = remembered(
+  HABIT_TOPICS,
+  async ({ storage, clock }, chosenHours: StudyHours) => {
+    const now = clock.now();
+    const [statistics, slots] = await Promise.all([
+      readStatisticGroups(storage),
+      readSlots(storage, now - (HABIT_DAYS + 2) * DAY),
+    ]);
+    const today = localDay(now, deviceZone);
+    return {
+      habits: learnHabits({ statistics, slots, chosenHours }, now, deviceZone),
+      hasPastDays: slots.some(slot => localDay(slot.at, deviceZone) < today),
+    };
+  },
+);
+
+const loadHabits = async (app: App, hours: StudyHours) =>
+  (await habitsQuery.load(app, hours)).habits;
+
+async function betweenFrames<Result>(clock: Clock, steps: Generator<void, Result>) {
+  for (;;) {
+    for (const until = clock.now() + SLICE; clock.now() < until;) {
+      const step = steps.next();
+      if (step.done) return step.value;
+    }
+    await new Promise<void>(resolve => clock.after(0, resolve));
+  }
+}
+
+/** Null where the best case has no date either. */
+export const likelyDateQuery = remembered(FORECAST_TOPICS, async (app, hours: StudyHours) => {
+  const [stored, habits] = await Promise.all([
+    readCurrentLevel(app.storage),
+    loadHabits(app, hours),
+  ]);
+  const { clock } = app;
+  return stored && betweenFrames(clock, likelyDate(expectedLevel(stored), habits, clock.now()));
+});
+
+/** The hours that forecasts go by while the learner has set none. */
+export const usualHoursQuery: Query<{ hours: number[]; learned: boolean }> = {
+  topics: habitsQuery.topics,
+  async load(app) {
+    const { habits, hasPastDays } = await habitsQuery.load(app, null);
+    return { hours: usualHours(habits.routines), learned: hasPastDays };
+  },
+};
+
+/** The reviews expected on each day of two weeks, and the time that they take. `at` is the day's noon. */
+export const workloadQuery = remembered(FORECAST_TOPICS, async (app, hours: StudyHours) => {
+  const { storage, clock } = app;
+  const now = clock.now();
+  const [due, unsent, systems, habits] = await Promise.all([
+    readDueGroups(storage, floorToHour(now), now + (WORKLOAD_DAYS + 1) * DAY),
+    readUnsentResults(storage),
+    readSrsSystems(storage),
+    loadHabits(app, hours),
+  ]);
+  const returning = unsent.flatMap(({ srsSystemId, result }) => {
+    const { stage, availableAt } = expectedAfter(result, intervalsOf(systems, srsSystemId));
+    return availableAt === null ? [] : { srsSystemId, stage, availableAt, count: 1 };
+  });
+  return workload([...due, ...returning], systems, habits, now).map(({ day, reviews }) => ({
+    at: noonOf(day, deviceZone),
+    reviews: Math.round(reviews),
+    time: reviews * habits.reviewTime,
+  }));
+});
+
+/** The subjects of the waiting lessons that hold up the level-up. */
+export const holdingLessonsQuery: Query<number[]> = {
+  topics: [...SCHEDULE_TOPICS, 'time'],
+  async load({ storage, clock }) {
+    const stored = await readCurrentLevel(storage);
+    return stored ? decidersOf(stored, clock.now()).lessonIds : [];
+  },
+};
+
+/** The reviews that these lessons, taken now, can be expected to add in the next seven days. */
+export const addedWorkloadQuery: Query<number, [subjectIds: number[]]> = {
+  topics: HABIT_TOPICS,
+  async load(app, subjectIds) {
+    if (subjectIds.length === 0) return 0;
+    const [lessons, systems, habits] = await Promise.all([
+      readSrsSystemIds(app.storage, subjectIds),
+      readSrsSystems(app.storage),
+      loadHabits(app, app.settings.store.getState().studyHours),
+    ]);
+    return Math.round(lessonLoad(lessons, systems, habits, app.clock.now()));
+  },
+};
+
+/** What a reminder plan needs besides the settings. `deciding` is for its `onlyFor`. */
+export async function loadReminderInputs({ storage, clock }: App): Promise<{
+  arrivals: Arrival[];
+  deciding: DecidingReviews[];
+  onVacation: boolean;
+}> {
+  const [arrivals, stored] = await Promise.all([readArrivals(storage), readCurrentLevel(storage)]);
+  if (!stored) return { arrivals: [], deciding: [], onVacation: false };
+  return {
+    arrivals,
+    deciding: decidersOf(stored, clock.now()).reviews,
+    onVacation: stored.learner.vacationStartedAt !== null,
+  };
+}
