@@ -1,6 +1,6 @@
 import { centreOf, mean, minus, type Point } from './geometry';
 import { strokeAt, type Stroke } from './stroke';
-import { MAX_SLANT, STIFFNESS } from './thresholds';
+import { MAX_SLANT, MAX_STRETCH, STIFFNESS } from './thresholds';
 
 export interface Pair {
   model: Stroke;
@@ -31,14 +31,17 @@ function transformed(strokes: Stroke[], from: Point, to: Point, linear: (point: 
 }
 
 /**
- * Moves and stretches a drawing so that the ink of its `part` lies as that of `model` does.
+ * Moves and stretches a drawing so that its ink lies as the model's does.
  * Order and direction play no part, so a mistake in either cannot be aligned away.
  */
-export function fitted(drawing: Stroke[], part: Stroke[], model: Stroke[]): Stroke[] {
-  const from = inkOf(part);
+export function fitted(drawing: Stroke[], model: Stroke[]): Stroke[] {
+  const from = inkOf(drawing);
   const to = inkOf(model);
-  const across = from.across ? Math.sqrt(to.across / from.across) : 1;
-  const down = from.down ? Math.sqrt(to.down / from.down) : 1;
+  const wanted = Math.sqrt((to.across * from.down) / (to.down * from.across)) || 1;
+  const stretch = Math.max(1 / MAX_STRETCH, Math.min(MAX_STRETCH, wanted));
+  const ink = stretch ** 2 * from.across + from.down;
+  const down = ink ? Math.sqrt((to.across + to.down) / ink) : 1;
+  const across = stretch * down;
   return transformed(drawing, from.centre, to.centre, point => [
     point[0] * across,
     point[1] * down,

@@ -56,9 +56,9 @@ function facingForwards(pair: Pair): Pair {
 
 /** Lays a drawing over a kanji with as many strokes. */
 export function overlaid(kanji: Stroke[], drawing: Stroke[]): Stroke[] {
-  const rough = fitted(drawing, drawing, kanji);
+  const rough = fitted(drawing, kanji);
   const upright = straightened(rough, byLook(kanji, rough).map(facingForwards));
-  return fitted(upright, upright, kanji);
+  return fitted(upright, kanji);
 }
 
 /**
@@ -70,7 +70,7 @@ export function firstUnmatched(more: Stroke[], fewer: Stroke[]): number {
   let best = { misfit: Infinity, strokes: fewer };
   for (let start = fewer.length; start >= 0; start--) {
     const rest = [...more.slice(0, start), ...more.slice(start + gap)];
-    const strokes = fitted(fewer, fewer, rest);
+    const strokes = fitted(fewer, rest);
     const misfit = meanCost(inTurn(rest, strokes));
     if (misfit < best.misfit) best = { misfit, strokes };
   }

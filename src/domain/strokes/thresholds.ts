@@ -9,6 +9,9 @@ export const TREMOR = 0.04;
 /** How far the alignment resists stretching one way only. Lower is more lenient. */
 export const STIFFNESS = 0.05;
 
+/** The change of width against height that is undone. Higher is more lenient. */
+export const MAX_STRETCH = 1.8;
+
 /** The slope of slant or tilt that is straightened. Higher is more lenient. */
 export const MAX_SLANT = 0.35;
 
