@@ -1,0 +1,47 @@
+import { recordingsOf } from '../domain/recordings';
+import type { Recording, Subject } from '../domain/subject';
+import type { App } from './app';
+
+/** `none`: there is no such recording. A request that a later one overtook counts as `playing`. */
+export type Playback = 'playing' | 'unavailable' | 'none';
+
+const latestRequests = new WeakMap<App, object>();
+
+/** Silences everything, a recording that is still being fetched included. */
+export function stopAudio(app: App): void {
+  latestRequests.delete(app);
+  app.device.audio.stop();
+  void app.device.speech.stop();
+}
+
+/** Plays the recording of the reading that was answered, or with none named, of the usual one. */
+export function playWord(app: App, subject: Subject, reading?: string): Promise<Playback> {
+  return playFirstOf(app, recordingsOf(subject, reading));
+}
+
+/** Plays the first of the recordings that can be had. It never rejects. */
+export async function playFirstOf(app: App, recordings: Recording[]): Promise<Playback> {
+  stopAudio(app);
+  const request = {};
+  latestRequests.set(app, request);
+  for (const { url } of recordings) {
+    try {
+      const location = await app.device.files.recording(url);
+      if (latestRequests.get(app) !== request) return 'playing';
+      if (location === null) continue;
+      await app.device.audio.play(location);
+      return 'playing';
+    } catch {
+      // Another voice may still play.
+    }
+  }
+  return recordings.length > 0 ? 'unavailable' : 'none';
+}
+
+/** Speaks on the device, at the learner's chosen speed. It never rejects. */
+export function speakSentence(app: App, text: string): Promise<'speaking' | 'no-voice' | 'failed'> {
+  stopAudio(app);
+  return app.device.speech
+    .speak(text, app.settings.store.getState().sentenceRate)
+    .catch(() => 'failed');
+}

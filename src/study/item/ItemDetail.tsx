@@ -1,0 +1,58 @@
+import { itemRecordQuery, type ItemRecord } from '../../state/item';
+import { useQuery } from '../../state/useQuery';
+import { LoadingState } from '../../ui/EmptyState';
+import { Columns, Stack } from '../../ui/Stack';
+import { formatTimes, RecordCard } from './RecordCard';
+import { RelatedCard } from './RelatedCard';
+import { Unavailable } from './Unavailable';
+import { useItemCards, useOpenItem } from './useItemCards';
+
+interface Props {
+  subjectId: number;
+  /** It has the whole screen, and so takes two columns of a wide one. In a pane it keeps to one. */
+  fullWidth?: boolean;
+}
+
+/** Everything about an item, to go under its `ItemHeader`. Its parent scrolls. */
+export function ItemDetail({ subjectId, fullWidth }: Props) {
+  const record = useQuery(itemRecordQuery, subjectId);
+  if (record === undefined) return <LoadingState />;
+  if (record === null) return <Unavailable />;
+  return <Cards key={subjectId} record={record} fullWidth={fullWidth} />;
+}
+
+function Cards({ record, fullWidth }: { record: ItemRecord; fullWidth?: boolean }) {
+  const cards = useItemCards(record);
+  const openItem = useOpenItem();
+  const times = new Map(record.confusedWith.map(({ subject, times }) => [subject.id, times]));
+  const taught = (
+    <>
+      {cards.strokes}
+      {cards.meaning}
+      {cards.reading}
+      {cards.sentences}
+    </>
+  );
+  const around = (
+    <>
+      {cards.components}
+      {cards.lookAlikes}
+      <RelatedCard title="Found in" subjects={record.usedIn} onOpen={openItem} />
+      <RecordCard record={record} />
+      <RelatedCard
+        title="Confused with"
+        subjects={record.confusedWith.map(({ subject }) => subject)}
+        detail={({ id }) => `Mixed up ${formatTimes(times.get(id) ?? 0)}`}
+        onOpen={openItem}
+      />
+    </>
+  );
+  return fullWidth ? (
+    <Columns left={taught} right={around} />
+  ) : (
+    <Stack>
+      {taught}
+      {around}
+    </Stack>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { MAX_NOTE_LENGTH } from '../../domain/studyMaterial';
+import type { Facet, SubjectCore } from '../../domain/subject';
+import { removeSynonym, setNote } from '../../state/jottings';
+import { useApp } from '../../state/useApp';
+import { IconButton } from '../../ui/Button';
+import { AddChip, RemovableChip } from '../../ui/Chip';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { makeStyles } from '../../ui/theme';
+import { useToast } from '../../ui/Toast';
+import { radius, space } from '../../ui/tokens';
+import { AddSynonymDialog } from './AddSynonymDialog';
+import { TextDialog } from './TextDialog';
+
+interface Props {
+  subject: SubjectCore;
+  facet: Facet;
+  /** Null while it is withheld. */
+  note: string | null;
+  /** Only a meaning has them. */
+  synonyms?: string[];
+}
+
+/** What the learner has written about one half of an item, and the ways to change it. */
+export function Jottings({ subject, facet, note, synonyms }: Props) {
+  const app = useApp();
+  const toast = useToast();
+  const styles = useStyles();
+  const [editing, setEditing] = useState<'synonym' | 'note' | null>(null);
+  const close = () => setEditing(null);
+
+  async function remove(synonym: string) {
+    toast((await removeSynonym(app, subject.id, synonym)) ?? `Removed “${synonym}”`);
+  }
+
+  if (note === null && !synonyms) return null;
+  return (
+    <Stack gap="sm">
+      {note ? (
+        <Row align="flex-start" gap="none" style={styles.note}>
+          <View style={styles.words}>
+            <Text variant="caption" tone="muted">
+              Your note
+            </Text>
+            <Text selectable>{note}</Text>
+          </View>
+          <IconButton icon="edit" label={`Edit ${facet} note`} onPress={() => setEditing('note')} />
+        </Row>
+      ) : null}
+      {(synonyms || note === '') && (
+        <Row wrap style={styles.chips}>
+          {synonyms?.map(synonym => (
+            <RemovableChip key={synonym} label={synonym} onRemove={() => void remove(synonym)} />
+          ))}
+          {synonyms && <AddChip label="Add synonym" onPress={() => setEditing('synonym')} />}
+          {note === '' && (
+            <AddChip
+              label="Add note"
+              aria-label={`Add note on the ${facet}`}
+              onPress={() => setEditing('note')}
+            />
+          )}
+        </Row>
+      )}
+      {editing === 'synonym' && <AddSynonymDialog subject={subject} onClose={close} />}
+      {editing === 'note' && (
+        <TextDialog
+          title={facet === 'meaning' ? 'Meaning note' : 'Reading note'}
+          initialText={note ?? ''}
+          field={text => ({
+            label: 'Your note',
+            multiline: true,
+            hint: `${[...text.trim()].length} of ${MAX_NOTE_LENGTH} characters`,
+          })}
+          save={text => setNote(app, subject.id, facet, text)}
+          onClose={close}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  note: { borderRadius: radius.control, backgroundColor: colors.background },
+  words: { flex: 1, padding: space.md, paddingRight: 0 },
+  chips: { rowGap: 0, marginVertical: -space.xs },
+}));

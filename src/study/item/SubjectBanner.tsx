@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { kindOf, type SubjectBrief } from '../../domain/subject';
+import { IconButton } from '../../ui/Button';
+import { KIND_NAMES } from '../../ui/kindNames';
+import { Row } from '../../ui/Stack';
+import { SubjectGlyph } from '../../ui/SubjectGlyph';
+import { Text } from '../../ui/Text';
+import { makeStyles, useTheme } from '../../ui/theme';
+import { radius, space, TARGET } from '../../ui/tokens';
+import { useColumnStyle } from '../../ui/useContentStyle';
+import { useLayout } from '../../ui/useLayout';
+
+/** By the number of characters. A longer word goes above its meaning, and not beside it. */
+const GLYPH_SIZES = [84, 60, 44];
+const LONG_WORD_SIZE = 44;
+/** Under this height, the banner leaves more of the screen to the cards. */
+const SHORT_SCREEN = 660;
+const NARROWEST_PANE = 360;
+
+interface Props {
+  /** Until there is one, the banner has no colour. */
+  subject?: SubjectBrief;
+  /** A line under the reading. */
+  note?: string;
+  /** At the top of a screen, the way out. Without one, the banner is a card in a pane. */
+  exit?: { icon: 'back' | 'close'; label: string; onPress: () => void };
+  /** Beside the way out. */
+  title?: ReactNode;
+}
+
+/** A subject's characters, meaning and reading, on the colour of its kind. */
+export function SubjectBanner({ subject, note, exit, title }: Props) {
+  const styles = useStyles();
+  const { fills } = useTheme();
+  const column = useColumnStyle('wide');
+  const { top } = useSafeAreaInsets();
+  const kind = subject && kindOf(subject.type);
+  return (
+    <View
+      style={[
+        exit ? [styles.top, { paddingTop: top + space.xs }] : styles.card,
+        kind && { backgroundColor: fills[kind] },
+      ]}
+    >
+      <View style={exit && column}>
+        <Row justify="space-between" style={exit && styles.bar}>
+          <Row gap="xs">
+            {exit && <IconButton {...exit} tone={kind ? 'onFill' : 'ink'} style={styles.exit} />}
+            {title}
+          </Row>
+          {kind && (
+            <Text variant="caption" tone="onFill" bold>
+              {`${KIND_NAMES[kind]} · Level ${subject.level}`}
+            </Text>
+          )}
+        </Row>
+        {subject && <Names subject={subject} note={note} inPane={!exit} />}
+      </View>
+    </View>
+  );
+}
+
+function Names(props: { subject: SubjectBrief; note?: string; inPane: boolean }) {
+  const { subject, note, inPane } = props;
+  const styles = useStyles();
+  const { width, height } = useLayout();
+  const short = height < SHORT_SCREEN;
+  const beside = GLYPH_SIZES[[...(subject.characters ?? ' ')].length - 1];
+  return (
+    <View style={[styles.names, beside !== undefined && styles.beside]}>
+      <SubjectGlyph
+        subject={subject}
+        tone="onFill"
+        size={Math.round((beside ?? LONG_WORD_SIZE) * (short ? 0.8 : 1))}
+        fitWidth={(inPane ? NARROWEST_PANE : width) - 2 * space.xl}
+      />
+      <View style={beside !== undefined && styles.words}>
+        <Text
+          variant={short || subject.primaryMeaning.length > 14 ? 'title' : 'display'}
+          tone="onFill"
+          heading={inPane ? 2 : 1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {subject.primaryMeaning}
+        </Text>
+        {subject.primaryReading !== null && (
+          <Text japanese variant="large" tone="onFill" maxFontSizeMultiplier={1.3}>
+            {subject.primaryReading}
+          </Text>
+        )}
+        {note !== undefined && (
+          <Text variant="caption" tone="onFill" maxFontSizeMultiplier={1.5}>
+            {note}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  top: {
+    paddingBottom: space.md,
+    borderBottomLeftRadius: space.xl,
+    borderBottomRightRadius: space.xl,
+  },
+  card: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.card },
+  bar: { minHeight: TARGET },
+  exit: { marginLeft: -space.md },
+  names: { paddingHorizontal: space.xs },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  words: { flex: 1 },
+}));
