@@ -4,7 +4,7 @@ import { HABIT_DAYS, learnHabits } from '../domain/forecast/habits';
 import { intervalsOf } from '../domain/forecast/level';
 import { likelyDate } from '../domain/forecast/likelyDate';
 import { usualHours } from '../domain/forecast/routine';
-import { lessonLoad, workload, WORKLOAD_DAYS } from '../domain/forecast/workload';
+import { lessonLoad, timeForReviews, workload, WORKLOAD_DAYS } from '../domain/forecast/workload';
 import { deviceZone, localDay, noonOf } from '../domain/forecast/zone';
 import { expectedAfter } from '../domain/outbox/expected';
 import type { Arrival } from '../domain/reminders/plan';
@@ -81,7 +81,15 @@ export const usualHoursQuery: Query<{ hours: number[]; learned: boolean }> = {
   },
 };
 
-/** The reviews expected on each day of two weeks, and the time that they take. `at` is the day's noon. */
+export interface WorkloadDay {
+  /** The day's noon. */
+  at: number;
+  reviews: number;
+  /** How long they take at the learner's pace. */
+  time: number;
+}
+
+/** The reviews expected on each day of two weeks. */
 export const workloadQuery = remembered(FORECAST_TOPICS, async (app, hours: StudyHours) => {
   const { storage, clock } = app;
   const now = clock.now();
@@ -95,11 +103,13 @@ export const workloadQuery = remembered(FORECAST_TOPICS, async (app, hours: Stud
     const { stage, availableAt } = expectedAfter(result, intervalsOf(systems, srsSystemId));
     return availableAt === null ? [] : { srsSystemId, stage, availableAt, count: 1 };
   });
-  return workload([...due, ...returning], systems, habits, now).map(({ day, reviews }) => ({
-    at: noonOf(day, deviceZone),
-    reviews: Math.round(reviews),
-    time: reviews * habits.reviewTime,
-  }));
+  return workload([...due, ...returning], systems, habits, now).map(
+    ({ day, reviews }): WorkloadDay => ({
+      at: noonOf(day, deviceZone),
+      reviews: Math.round(reviews),
+      time: timeForReviews(reviews, habits),
+    }),
+  );
 });
 
 /** The subjects of the waiting lessons that hold up the level-up. */

@@ -108,11 +108,13 @@ export const SLOT_TOTAL = `json_object('at', min(at), 'rightAnswers', sum(right_
   'wrongAnswers', sum(wrong_answers), 'finishedItems', sum(finished_items),
   'cleanItems', sum(clean_items), 'lessons', sum(lessons), 'timeSpent', sum(time_spent))`;
 
-/** Leaves out a slot whose only answer was undone. */
+/** Not so of a slot whose only answer was undone. */
+export const STUDIED = `right_answers + wrong_answers + lessons > 0`;
+
 export function readSlots(storage: Storage, since: number): Promise<StudySlot[]> {
   return storage.list(
     `SELECT '[' || group_concat(slot) || ']' FROM (SELECT ${SLOT_TOTAL} AS slot FROM study_slots
-       WHERE at >= ? AND right_answers + wrong_answers + lessons > 0 GROUP BY at)`,
+       WHERE at >= ? AND ${STUDIED} GROUP BY at)`,
     since,
   );
 }

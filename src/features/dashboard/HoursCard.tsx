@@ -4,7 +4,7 @@ import { useNavigator } from '../../study/routes';
 import { BarChart } from '../../ui/BarChart';
 import { Card } from '../../ui/Card';
 import { formatNumber, formatTime } from '../../ui/format';
-import { CardLink } from './CardLink';
+import { CardLink } from '../../study/forecast/CardLink';
 
 export function HoursCard({ hours }: Pick<Dashboard, 'hours'>) {
   const navigator = useNavigator();

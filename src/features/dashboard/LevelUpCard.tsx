@@ -6,7 +6,7 @@ import { OutlookCard } from '../../study/forecast/OutlookCard';
 import { StagedTiles } from '../../study/forecast/StagedTiles';
 import { useNavigator } from '../../study/routes';
 import { formatDate } from '../../ui/format';
-import { CardLink } from './CardLink';
+import { CardLink } from '../../study/forecast/CardLink';
 
 type Props = Pick<Dashboard, 'outlook' | 'learner' | 'now' | 'decidingKanji'>;
 
