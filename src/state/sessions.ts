@@ -32,6 +32,11 @@ export async function openSession<Item extends { subjectId: number }>(
   return { started, heldBack: unshowable.size };
 }
 
+export const dueQuery: Query<Candidate[]> = {
+  topics: ['progress', 'outbox', 'learner', 'subjects', 'time'],
+  load: app => readOpen(app, 'review'),
+};
+
 export async function startReviews(app: App, setup?: ReviewSetup): Promise<Opening> {
   const now = app.clock.now();
   const [due, srsSystems] = await Promise.all([

@@ -93,7 +93,7 @@ export function remainingCount({ plan, progress }: Pick<Session, 'plan' | 'progr
 }
 
 /** Null before the first answer. Rounded down, so that 100 means no miss. */
-export function percentCorrect({ right, wrong }: Progress): number | null {
+export function percentCorrect({ right, wrong }: Pick<Progress, 'right' | 'wrong'>): number | null {
   return right + wrong === 0 ? null : Math.floor((100 * right) / (right + wrong));
 }
 

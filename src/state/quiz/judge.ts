@@ -3,7 +3,8 @@ import { diagnoseReading } from '../../domain/answers/diagnoseReading';
 import { typedKey } from '../../domain/answers/keys';
 import { findMixUp } from '../../domain/answers/mixUp';
 import type { Verdict } from '../../domain/answers/verdict';
-import type { TypedQuestion } from '../../domain/question';
+import { finishKana } from '../../domain/kana/finishKana';
+import { facetOf, type TypedQuestion } from '../../domain/question';
 import type { SubjectCore } from '../../domain/subject';
 import { readTimesConfused } from '../../storage/history';
 import type { Storage } from '../../storage/storage';
@@ -11,6 +12,7 @@ import { readOwners } from '../../storage/subjects';
 import type { QuizItem } from './items';
 
 export interface Feedback {
+  /** A reading is in kana, however it was typed. */
   typed: string;
   verdict: Verdict;
   /** `times` includes this one. */
@@ -25,9 +27,10 @@ export async function judge(
   question: TypedQuestion,
   typed: string,
 ): Promise<Feedback | null> {
+  const shown = facetOf(question) === 'reading' ? finishKana(typed) : typed;
   // Most answers are exactly right, and need nothing from the rest of the course.
   const alone = checkAnswer({ ...item, question, typed, owners: [] });
-  if (!alone || alone.verdict === 'correct') return alone && { typed, verdict: alone };
+  if (!alone || alone.verdict === 'correct') return alone && { typed: shown, verdict: alone };
 
   const { id } = item.subject;
   const [owners, timesConfused] = await Promise.all([
@@ -36,11 +39,11 @@ export async function judge(
   ]);
   const attempt = { ...item, question, typed, owners };
   const verdict = (owners.length > 0 && checkAnswer(attempt)) || alone;
-  if (verdict.verdict !== 'wrong') return { typed, verdict };
+  if (verdict.verdict !== 'wrong') return { typed: shown, verdict };
 
   const subject = findMixUp(attempt, timesConfused);
   return {
-    typed,
+    typed: shown,
     verdict,
     mixUp: subject ? { subject, times: (timesConfused.get(subject.id) ?? 0) + 1 } : undefined,
     diagnosis: diagnoseReading(attempt) ?? undefined,

@@ -1,0 +1,53 @@
+import { useImperativeHandle, useRef } from 'react';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+import { kanaAsTyped } from '../../domain/kana/kanaAsTyped';
+import { JAPANESE_FONT } from '../../ui/japanese';
+import type { TextFieldHandle } from '../../ui/TextField';
+import { useTheme } from '../../ui/theme';
+import { TARGET } from '../../ui/tokens';
+import { ANSWER_FONT_SIZE, ANSWER_LABEL, type AnswerInputProps } from './answerInputProps';
+
+// Rewriting text under a keyboard's composition doubles letters, and these keyboards never compose.
+const PLAIN_KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+
+export function AnswerInput(props: AnswerInputProps) {
+  const { ref, value, placeholder, color, convert, anyKeyboard, onChange, onSubmit } = props;
+  const { colors, scheme } = useTheme();
+  const input = useRef<TextFieldHandle>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  return (
+    <TextInput
+      ref={input}
+      aria-label={ANSWER_LABEL}
+      value={value}
+      placeholder={placeholder}
+      placeholderTextColor={colors.muted}
+      onChangeText={text => onChange(convert ? kanaAsTyped(text) : text)}
+      onSubmitEditing={event => onSubmit(event.nativeEvent.text)}
+      submitBehavior="submit"
+      returnKeyType="go"
+      keyboardType={anyKeyboard ? 'default' : PLAIN_KEYBOARD}
+      keyboardAppearance={scheme}
+      autoFocus
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      importantForAutofill="no"
+      disableFullscreenUI
+      maxFontSizeMultiplier={1.5}
+      style={[styles.input, { color }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...JAPANESE_FONT,
+    flex: 1,
+    minHeight: TARGET,
+    padding: 0,
+    fontSize: ANSWER_FONT_SIZE,
+    textAlign: 'center',
+  },
+});

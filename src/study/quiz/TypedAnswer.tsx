@@ -1,0 +1,126 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Animated, View } from 'react-native';
+import type { Facet } from '../../domain/subject';
+import type { Feedback } from '../../state/quiz/judge';
+import { useApp, useSetting } from '../../state/useApp';
+import { IconButton } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { makeStyles, useTheme } from '../../ui/theme';
+import { radius, space, TARGET } from '../../ui/tokens';
+import { AnswerInput } from './AnswerInput';
+import { commandFor, type Commands } from './shortcuts';
+import { useLooseKeys } from './useLooseKeys';
+import { useShake } from './useShake';
+
+/** A second press sooner than this is the same tap, and must not carry off the mark unseen. */
+const DOUBLE_TAP_MS = 250;
+
+const LOOKS = {
+  correct: { tone: 'correct', icon: 'check', label: 'Correct' },
+  close: { tone: 'correct', icon: 'check', label: 'Correct' },
+  wrong: { tone: 'wrong', icon: 'close', label: 'Wrong' },
+} as const;
+
+interface Props {
+  turn: number;
+  facet: Facet;
+  feedback: Feedback | null;
+  commands: Commands;
+  /** A dialog is over the card, and has the keyboard. */
+  covered: boolean;
+}
+
+/** The answer field. It stays mounted from card to card, so that the keyboard stays up. */
+export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props) {
+  const { quiz } = useApp();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const japaneseKeyboard = useSetting('japaneseKeyboard');
+  const input = useRef<{ focus(): void }>(null);
+  const pressedAt = useRef(0);
+  const [draft, setDraft] = useState({ turn, text: '' });
+
+  const verdict = feedback?.verdict.verdict;
+  const look = verdict && verdict !== 'retry' ? LOOKS[verdict] : null;
+  const text = look && feedback ? feedback.typed : draft.turn === turn ? draft.text : '';
+  const shake = useShake(verdict === 'retry' ? feedback : null);
+
+  const inView = useIsFocused() && !covered;
+  useEffect(() => {
+    if (inView) input.current?.focus();
+  }, [inView, turn]);
+
+  const enter = (typed: string) => void (look ? quiz.moveOn(turn) : quiz.submit(turn, typed));
+
+  function change(next: string) {
+    if (look) {
+      // A marked answer cannot be edited, so a key is a command. Deleting is Undo.
+      const added =
+        next.length === text.length + 1
+          ? [...next].find(key => commandFor(key, commands))
+          : undefined;
+      return (next.length < text.length ? commands.undo : commandFor(added ?? '', commands))?.();
+    }
+    const command = text === '' ? commandFor(next, commands) : undefined;
+    if (command) command();
+    else setDraft({ turn, text: next });
+  }
+
+  function press() {
+    if (look && Date.now() - pressedAt.current < DOUBLE_TAP_MS) return;
+    pressedAt.current = Date.now();
+    enter(text);
+  }
+
+  useLooseKeys(key => {
+    if (key === 'Enter') enter(text);
+    // Typing goes to the field, wherever the focus had strayed.
+    if (key === 'Enter' || (key.length === 1 && key !== ' ')) input.current?.focus();
+    return key === 'Enter';
+  });
+
+  const tone = look?.tone ?? (verdict === 'retry' ? 'retry' : 'ink');
+  return (
+    <Animated.View style={[styles.frame, { borderColor: colors[tone] }, shake]}>
+      <View style={styles.mark}>
+        {look && (
+          <View accessible role="img" aria-label={look.label}>
+            <Icon name={look.icon} tone={look.tone} size={22} />
+          </View>
+        )}
+      </View>
+      <AnswerInput
+        ref={input}
+        value={text}
+        placeholder={facet === 'reading' ? 'かな' : 'English'}
+        color={colors[look?.tone ?? 'ink']}
+        japanese={facet === 'reading'}
+        convert={facet === 'reading' && !japaneseKeyboard && !look}
+        anyKeyboard={japaneseKeyboard}
+        onChange={change}
+        onSubmit={enter}
+      />
+      <IconButton
+        icon="submit"
+        label={look ? 'Next' : 'Submit'}
+        variant="primary"
+        keepFocus
+        onPress={press}
+      />
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.xs + 2,
+    borderWidth: 2,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  mark: { width: TARGET, alignItems: 'center' },
+}));

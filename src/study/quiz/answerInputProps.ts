@@ -1,0 +1,20 @@
+import type { Ref } from 'react';
+
+export interface AnswerInputProps {
+  ref: Ref<{ focus(): void }>;
+  value: string;
+  placeholder: string;
+  color: string;
+  /** Whether the answer wanted is Japanese. */
+  japanese: boolean;
+  /** Turns romaji into kana as it is typed. */
+  convert: boolean;
+  /** Allows keyboards that compose, such as the system's Japanese one. */
+  anyKeyboard: boolean;
+  onChange(text: string): void;
+  /** Given the field's own text, which can be a key ahead of `value`. */
+  onSubmit(text: string): void;
+}
+
+export const ANSWER_LABEL = 'Your answer';
+export const ANSWER_FONT_SIZE = 22;
