@@ -1,0 +1,29 @@
+import { toHiragana } from 'wanakana';
+import { foldText, readingKey } from '../answers/keys';
+
+const LONG_VOWELS: Record<string, string> = { ā: 'aa', ī: 'ii', ū: 'uu', ē: 'ei', ō: 'ou' };
+const KANA = /^[ぁ-ゖー]+$/;
+const UNFINISHED_SYLLABLE = /[bcdfghj-np-tv-z]{1,3}$/;
+
+/**
+ * The readings that romaji may spell. As typed on a keyboard, 女 is "onnna", but in a book it is
+ * "onna", so both are tried. `begun` leaves out a last syllable that is still being typed.
+ */
+export function readingsOf(query: string): { whole: string[]; begun: string[] } {
+  const romaji = foldText(
+    query
+      .normalize('NFC')
+      .toLowerCase()
+      .replace(/[āīūēō]/g, vowel => LONG_VOWELS[vowel] ?? vowel),
+  );
+  const spell = (text: string) =>
+    [
+      ...new Set([
+        readingKey(text),
+        toHiragana(text.replace(/ /g, ''), { convertLongVowelMark: false }),
+      ]),
+    ].filter(kana => KANA.test(kana));
+  const whole = spell(romaji);
+  const begun = romaji.replace(UNFINISHED_SYLLABLE, '');
+  return { whole, begun: begun === romaji ? whole : [...whole, ...spell(begun)] };
+}
