@@ -7,6 +7,7 @@ import type { Config } from '../state/ground';
 import { cacheImages } from '../state/images';
 import { createMinutes } from '../state/minutes';
 import { createQuiz } from '../state/quiz/quiz';
+import { fetchRecordingsAhead } from '../state/recordingsAhead';
 import { createSettings } from '../state/settings';
 import { createSyncing } from '../state/syncing';
 import { readLearner, readSettings } from '../storage/account';
@@ -45,6 +46,7 @@ export function runApp(app: App): () => Promise<void> {
 
   minutes.tick();
   const stopWatching = storage.watch(['synced'], () => quietly(cacheImages(app)));
+  const stopFetchingAhead = fetchRecordingsAhead(app);
   if (account.store.getState().connected) {
     syncing.start();
     const tidied = storage.write(releaseHeld(), pruneReceipts(clock.now() - RECEIPTS_KEPT_FOR));
@@ -57,6 +59,7 @@ export function runApp(app: App): () => Promise<void> {
   return () => {
     minutes.stop();
     stopWatching();
+    stopFetchingAhead();
     return syncing.stop();
   };
 }

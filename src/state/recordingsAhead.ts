@@ -1,0 +1,49 @@
+import type { Recording } from '../domain/subject';
+import { DAY } from '../domain/time';
+import { readDueRecordings, readLessonRecordings } from '../storage/recordings';
+import type { App } from './app';
+
+/** Under the 300 that a browser's cache holds, so that fetching ahead never evicts its own files. */
+const MOST_RECORDINGS = 250;
+const MOST_LESSONS = 50;
+/** One file may be missing from the host. This many in a row mean that the network has gone. */
+const MOST_FAILURES = 3;
+
+/** The voice that `playWord` tries first, for each reading. */
+const firstVoices = (word: Recording[]) =>
+  word.filter((one, at) => word.findIndex(other => other.reading === one.reading) === at);
+
+async function readWanted({ storage, clock }: App): Promise<string[]> {
+  const [due, lessons] = await Promise.all([
+    readDueRecordings(storage, MOST_RECORDINGS, clock.now() + DAY),
+    readLessonRecordings(storage, MOST_LESSONS),
+  ]);
+  const forLessons = lessons.flatMap(firstVoices);
+  const forReviews = due.flatMap(firstVoices).slice(0, MOST_RECORDINGS - forLessons.length);
+  return [...forReviews, ...forLessons].map(({ url }) => url);
+}
+
+/**
+ * After each sync, caches the recordings for the next day's reviews and the next lessons, one at
+ * a time so as to leave the network to what the learner is waiting for. Returns how to stop.
+ */
+export function fetchRecordingsAhead(app: App): () => void {
+  let latestRound = 0;
+
+  async function fetchRound() {
+    const round = ++latestRound;
+    let failures = 0;
+    for (const url of await readWanted(app)) {
+      if (round !== latestRound || !app.account.store.getState().connected) return;
+      failures = (await app.device.files.recording(url)) === null ? failures + 1 : 0;
+      if (failures === MOST_FAILURES) return;
+    }
+  }
+
+  // What is missed is fetched after the next sync, or when it is played.
+  const stopWatching = app.storage.watch(['synced'], () => void fetchRound().catch(() => {}));
+  return () => {
+    latestRound++;
+    stopWatching();
+  };
+}
