@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { kindOf, type SubjectBrief } from '../../domain/subject';
@@ -11,6 +11,7 @@ import { makeStyles, useTheme } from '../../ui/theme';
 import { radius, space, TARGET } from '../../ui/tokens';
 import { useColumnStyle } from '../../ui/useContentStyle';
 import { useLayout } from '../../ui/useLayout';
+import { useNavigator } from '../routes';
 
 /** By the number of characters. A longer word goes above its meaning, and not beside it. */
 const GLYPH_SIZES = [84, 60, 44];
@@ -33,10 +34,16 @@ interface Props {
 /** A subject's characters, meaning and reading, on the colour of its kind. */
 export function SubjectBanner({ subject, note, exit, title }: Props) {
   const styles = useStyles();
-  const { fills } = useTheme();
+  const { fills, scheme } = useTheme();
+  const navigator = useNavigator();
   const column = useColumnStyle('wide');
   const { top } = useSafeAreaInsets();
   const kind = subject && kindOf(subject.type);
+  const statusBarStyle = exit && (kind || scheme === 'dark' ? 'light' : 'dark');
+  useLayoutEffect(() => {
+    if (statusBarStyle) navigator.setOptions({ statusBarStyle });
+  }, [navigator, statusBarStyle]);
+
   return (
     <View
       style={[
