@@ -12,10 +12,8 @@ export function describeNothingDue(nextAt: number | null, now: number): string {
 type Download = NonNullable<SyncStatus['download']>;
 
 /** What each collection is called, and the stretch of the whole download that it takes up. */
-const STEPS: Record<Download['collection'], { name: string; from: number; to: number }> = {
-  resets: { name: 'Resets', from: 0, to: 0.01 },
-  srsSystems: { name: 'Review intervals', from: 0.01, to: 0.02 },
-  subjects: { name: 'Radicals, kanji and words', from: 0.02, to: 0.65 },
+const STEPS: Partial<Record<Download['collection'], { name: string; from: number; to: number }>> = {
+  subjects: { name: 'Radicals, kanji and words', from: 0, to: 0.65 },
   statistics: { name: 'Your statistics', from: 0.65, to: 0.8 },
   assignments: { name: 'Your progress', from: 0.8, to: 0.95 },
   materials: { name: 'Your synonyms and notes', from: 0.95, to: 0.98 },
@@ -23,9 +21,10 @@ const STEPS: Record<Download['collection'], { name: string; from: number; to: nu
 };
 
 export function describeDownload(download: Download | null): { share: number; step: string } {
-  if (!download) return { share: 0, step: 'Contacting the course service…' };
+  const stretch = download && STEPS[download.collection];
+  if (!stretch) return { share: 0, step: 'Starting…' };
   const { saved, total } = download;
-  const { name, from, to } = STEPS[download.collection];
+  const { name, from, to } = stretch;
   return {
     share: from + (to - from) * (total > 0 ? saved / total : 1),
     step: `${name}: ${formatNumber(saved)} of ${formatNumber(total)}`,

@@ -1,13 +1,15 @@
+import { StyleSheet } from 'react-native';
 import type { StagedSubject } from '../../state/levelUp';
 import { StagedTiles } from '../../study/forecast/StagedTiles';
 import { useNavigator } from '../../study/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { formatCount, formatMoment, plural } from '../../ui/format';
-import { Stack } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
 
-const MOST_TIMES = 4;
+const MOST_TIMES = 5;
 
 export function HoldingLessonsCard({ lessons }: { lessons: StagedSubject[] }) {
   const navigator = useNavigator();
@@ -34,12 +36,14 @@ export function DecidingReviewsCard({ reviews, now }: Props) {
   return (
     <Card title="Reviews that decide it" subtitle="These have less than a day to spare.">
       {reviews.slice(0, MOST_TIMES).map(({ at, items }) => (
-        <Stack key={at} gap="sm">
-          <Text variant="label" heading={3}>
+        <Row key={at} align="flex-start">
+          <Text variant="label" heading={3} style={styles.time}>
             {at <= now ? 'Due now' : formatMoment(at, now)}
           </Text>
-          <StagedTiles items={items} />
-        </Stack>
+          <Stack grow>
+            <StagedTiles items={items} />
+          </Stack>
+        </Row>
       ))}
       {later > 0 && (
         <Text variant="caption" tone="muted">
@@ -49,3 +53,5 @@ export function DecidingReviewsCard({ reviews, now }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ time: { width: 80, paddingTop: space.md } });

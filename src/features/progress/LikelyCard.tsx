@@ -14,13 +14,13 @@ export function LikelyCard({ now }: { now: number }) {
 
   const from = likely && formatDate(likely.earliest, now);
   const until = likely && formatDate(likely.latest, now);
-  const range = from === until ? `on ${from}` : `between ${from} and ${until}`;
+  const range = from === until ? `On ${from}` : `Between ${from} and ${until}`;
   return (
     <Card title="Likely date" gap="xs" testID="likely-date">
       <Text variant="display">{likely ? formatDate(likely.at, now) : '…'}</Text>
-      <Text>{likely ? `Four times in five, ${range}.` : 'Working it out.'}</Text>
+      <Text>{likely ? range : 'Working it out'}</Text>
       <Text variant="caption" tone="muted">
-        From playing out the rest of the level many times, with your accuracy and your study hours.
+        Four times in five it falls in this range, going by your accuracy and your study hours.
       </Text>
     </Card>
   );

@@ -10,7 +10,7 @@ import { useTheme } from '../../ui/theme';
 
 const HEIGHT = 72;
 /** Fewer levels than this leave room at the right, rather than growing fat. */
-const LEAST_SLOTS = 8;
+const LEAST_SLOTS = 10;
 /** Up to this many levels, each has its figures. */
 const MOST_LABELLED = 14;
 const NOTES = { finished: '', break: ', with a break', current: ' so far' };
@@ -56,7 +56,7 @@ function Chart({ stays, typicalDays }: Pace) {
     ({ level, days, kind }) => `Level ${level}: ${formatDays(days)}${NOTES[kind]}`,
   );
   const labelled = stays.length <= MOST_LABELLED;
-  const labels = (textOf: (stay: Stay) => string | null) => (
+  const labels = (textOf: (stay: Stay) => string | null, dropOf = (_: Stay) => 0) => (
     <View style={styles.labels}>
       {stays.map((stay, at) => {
         const text = textOf(stay);
@@ -68,7 +68,7 @@ function Chart({ stays, typicalDays }: Pace) {
               variant="micro"
               tone="muted"
               allowFontScaling={false}
-              style={[styles.label, { left }]}
+              style={[styles.label, { left, top: dropOf(stay) }]}
             >
               {text}
             </Text>
@@ -80,7 +80,11 @@ function Chart({ stays, typicalDays }: Pace) {
 
   return (
     <Stack accessible role="img" aria-label={facts.join('; ')} gap="xs">
-      {labelled && labels(({ days }) => `${formatNumber(days)}d`)}
+      {labelled &&
+        labels(
+          ({ days }) => `${formatNumber(days)}d`,
+          ({ days }) => HEIGHT - heightOf(days),
+        )}
       <View>
         <Svg
           width="100%"

@@ -82,10 +82,10 @@ function StageRow({ group, total, byKind, most }: Standing['groups'][number] & {
 const TARGET_SHAPE = { justifyContent: 'center', borderRadius: radius.control } as const;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginRight: -space.xs },
   head: { marginTop: space.sm },
   name: { ...TARGET_SHAPE, flex: 1, gap: space.xs },
   // Wide enough for a mark of each kind.
   bar: { minWidth: 22 },
-  cell: { ...TARGET_SHAPE, width: 58, alignItems: 'flex-end' },
+  cell: { ...TARGET_SHAPE, width: 60, alignItems: 'center' },
 });

@@ -19,4 +19,4 @@ export function StagedTiles({ items }: { items: readonly StagedSubject[] }) {
 }
 
 // Six tiles then fit across a card on a small phone.
-const styles = StyleSheet.create({ tiles: { columnGap: 6 } });
+const styles = StyleSheet.create({ tiles: { gap: 6 } });
