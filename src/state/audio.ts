@@ -1,4 +1,4 @@
-import { recordingsOf } from '../domain/recordings';
+import { recordingsOf, usualRecordings } from '../domain/recordings';
 import type { Recording, Subject } from '../domain/subject';
 import type { App } from './app';
 
@@ -16,7 +16,10 @@ export function stopAudio(app: App): void {
 
 /** Plays the recording of the reading that was answered, or with none named, of the usual one. */
 export function playWord(app: App, subject: Subject, reading?: string): Promise<Playback> {
-  return playFirstOf(app, recordingsOf(subject, reading));
+  return playFirstOf(
+    app,
+    reading === undefined ? usualRecordings(subject) : recordingsOf(subject.recordings, reading),
+  );
 }
 
 /** Plays the first of the recordings that can be had. It never rejects. */

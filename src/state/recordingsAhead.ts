@@ -1,4 +1,4 @@
-import type { Recording } from '../domain/subject';
+import { firstVoices } from '../domain/recordings';
 import { DAY } from '../domain/time';
 import { readDueRecordings, readLessonRecordings } from '../storage/recordings';
 import type { App } from './app';
@@ -8,10 +8,6 @@ const MOST_RECORDINGS = 250;
 const MOST_LESSONS = 50;
 /** One file may be missing from the host. This many in a row mean that the network has gone. */
 const MOST_FAILURES = 3;
-
-/** The voice that `playWord` tries first, for each reading. */
-const firstVoices = (word: Recording[]) =>
-  word.filter((one, at) => word.findIndex(other => other.reading === one.reading) === at);
 
 async function readWanted({ storage, clock }: App): Promise<string[]> {
   const [due, lessons] = await Promise.all([

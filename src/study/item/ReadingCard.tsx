@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { distinctReadings } from '../../domain/recordings';
 import type { Reading, ReadingType } from '../../domain/subject';
 import type { Item } from '../../state/item';
 import { Card } from '../../ui/Card';
@@ -29,9 +30,9 @@ export function ReadingCard({ item, meaningCovered }: { item: Item; meaningCover
       {subject.type === 'kanji' ? (
         <KanjiReadings readings={readings} />
       ) : (
-        readings
-          .filter(({ accepted }) => accepted)
-          .map(({ text }) => <WordReading key={text} subject={subject} reading={text} />)
+        distinctReadings(readings.filter(({ accepted }) => accepted).map(({ text }) => text)).map(
+          text => <WordReading key={text} subject={subject} reading={text} />,
+        )
       )}
       {/* A reading's story exists to tie the sound to the meaning, in words that no test can catch. */}
       {meaningCovered ? (

@@ -35,7 +35,7 @@ export function WordReading({ subject, reading }: { subject: Subject; reading: s
           </Text>
         )}
         <Row wrap gap="xs" style={styles.voices}>
-          {recordingsOf(subject, reading).map(recording => (
+          {recordingsOf(subject.recordings, reading).map(recording => (
             <Button
               key={recording.url}
               variant="secondary"
