@@ -6,6 +6,8 @@ import { patiently, type SyncContext } from './context';
 
 /** Records to a transaction: few enough that an answer never waits long behind one. */
 const SLICE = { subjects: 40, others: 250 };
+/** No session runs during the first sync, and every transaction rewrites the same index pages. */
+const FIRST_SYNC_SLICE = 500;
 
 /**
  * Brings one collection up to date, and gives its new cursor. Each page is saved with the place to
@@ -17,7 +19,10 @@ export async function pullCollection<C extends CollectionName>(
   alongside: (records: Collections[C][]) => Write[] = () => [],
 ): Promise<string | null> {
   const { api, storage, report } = context;
-  const cursor = (await readSyncState(storage))[collection];
+  const { [collection]: cursor, lastSyncAt } = await readSyncState(storage);
+  const slice = lastSyncAt
+    ? SLICE[collection === 'subjects' ? 'subjects' : 'others']
+    : FIRST_SYNC_SLICE;
   const changedAfter = cursor?.changedAfter ?? null;
   let { afterId, saved } = cursor?.partial ?? { afterId: 0, saved: 0 };
 
@@ -34,10 +39,7 @@ export async function pullCollection<C extends CollectionName>(
     // If saving fails first, the next page's own failure has no one left to hear it.
     nextPage?.catch(() => {});
 
-    for (const records of slices(
-      page.records,
-      collection === 'subjects' ? SLICE.subjects : SLICE.others,
-    )) {
+    for (const records of slices(page.records, slice)) {
       await storage.write(saveRecords(collection, records), alongside(records));
     }
     saved += ids.length;
