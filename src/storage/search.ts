@@ -1,13 +1,13 @@
 import { withEdits, NO_JOTTINGS, type MaterialEdit } from '../domain/studyMaterial';
-import { VISIBLE } from './sql';
+import { LESSON_ORDER, VISIBLE } from './sql';
 import type { Storage } from './storage';
 
-/** Every visible subject's search entry, lowest level first, as one text. */
+/** Every visible subject's search entry, in the course's order, as one text. */
 export async function readSearchText(storage: Storage): Promise<string> {
   const text = await storage.text(
     `SELECT group_concat(entry, '') FROM (
        SELECT e.entry FROM subjects s JOIN search_entries e ON e.id = s.id
-       WHERE ${VISIBLE} ORDER BY s.level, s.id)`,
+       WHERE ${VISIBLE} ORDER BY ${LESSON_ORDER})`,
   );
   return text ?? '';
 }

@@ -73,13 +73,7 @@ export function SummaryScreen() {
         keyExtractor={line => ('heading' in line ? line.heading : String(line.subject.id))}
         ListHeaderComponent={
           <Stack>
-            {ids.length > 0 && (
-              <Score
-                percent={percentCorrect(answers) ?? 0}
-                items={ids.length}
-                missed={missedIds.length}
-              />
-            )}
+            {ids.length > 0 && <Score {...answers} items={ids.length} />}
             {!practice && <SyncBanners />}
           </Stack>
         }
@@ -112,13 +106,13 @@ export function SummaryScreen() {
   );
 }
 
-function Score({ percent, items, missed }: { percent: number; items: number; missed: number }) {
+function Score({ right, wrong, items }: { right: number; wrong: number; items: number }) {
   const { colors } = useTheme();
   return (
     <Card>
       <Row wrap align="baseline" justify="space-between">
         <Row gap="xs" align="baseline">
-          <Text variant="figure">{percent}%</Text>
+          <Text variant="figure">{percentCorrect({ right, wrong })}%</Text>
           <Text variant="heading">of answers right</Text>
         </Row>
         <Text variant="caption" tone="muted">
@@ -126,10 +120,10 @@ function Score({ percent, items, missed }: { percent: number; items: number; mis
         </Text>
       </Row>
       <SegmentedBar
-        label={`${items - missed} of ${formatCount(items, 'item')} without a miss`}
+        label={`${right} right and ${wrong} wrong`}
         segments={[
-          { value: items - missed, color: colors.correct },
-          { value: missed, color: colors.wrong },
+          { value: right, color: colors.correct },
+          { value: wrong, color: colors.wrong },
         ]}
       />
     </Card>
