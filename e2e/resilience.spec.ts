@@ -1,0 +1,82 @@
+import { connect, savedForOffline } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { button, quizOn, shown } from './support/quiz';
+
+test('a page killed mid-session resumes, offline, with every answer kept', async ({
+  page,
+  context,
+  standIn,
+  account,
+  network,
+}) => {
+  account.arrange({ due: [1, 2, 3], clearOthers: true });
+  await connect(page, account);
+  await button(page, 'Start reviews').click();
+  await savedForOffline(page);
+  await network.goOffline();
+  const before = quizOn(page, standIn);
+  const finished = await before.answer();
+  await before.next();
+  const missed = await before.answer('wrong');
+  await before.next();
+  const crashed = page.waitForEvent('crash');
+  (await context.newCDPSession(page)).send('Page.crash').catch(() => {});
+  await crashed;
+  await page.close();
+
+  const again = await context.newPage();
+  await again.goto('/');
+  await expect(shown(again, '1 result waiting to upload')).toBeVisible();
+  await button(again, /^Resume/).click();
+  await expect(shown(again, '50% correct · 2 left')).toBeVisible();
+  await quizOn(again, standIn).finish();
+  await expect(again.getByTestId(`subject-${finished.id}`).filter({ visible: true })).toContainText(
+    'Waiting to upload',
+  );
+
+  await network.goOnline();
+  await expect(again.getByTestId(`subject-${finished.id}`).filter({ visible: true })).toContainText(
+    'Apprentice 2',
+    { timeout: 60_000 },
+  );
+  await expect.poll(() => account.ledger().length).toBe(3);
+  expect(account.ledger().filter((entry: any) => entry.wrongMeaning > 0)).toMatchObject([
+    { subjectId: missed.id, wrongMeaning: 1 },
+  ]);
+});
+
+test('a second tab waits, and can take over', async ({ page, context, account }) => {
+  await connect(page, account);
+  await expect(shown(page, 'Level 1')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await button(second, 'Use here').click();
+  await expect(shown(second, 'Level 1')).toBeVisible();
+  await expect(button(page, 'Use here')).toBeVisible();
+});
+
+test('an image-only radical is shown offline, though its host allows no reading', async ({
+  page,
+  standIn,
+  account,
+  network,
+}) => {
+  const IMAGE_RADICAL = 18;
+  account.arrange({ due: [IMAGE_RADICAL], clearOthers: true });
+  await connect(page, account);
+  await savedForOffline(page);
+  await button(page, 'Start reviews').click();
+  const image = quizOn(page, standIn).card.locator('img');
+  await expect(image).toHaveJSProperty('complete', true);
+
+  await network.goOffline();
+  await page.reload();
+  await button(page, 'Start reviews').click();
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.getByRole('img', { name: 'Radical image', exact: true })).toBeVisible();
+    expect(
+      await image.evaluate((element: HTMLImageElement) => element.naturalWidth),
+    ).toBeGreaterThan(0);
+  }
+});
