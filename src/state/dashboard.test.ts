@@ -154,7 +154,8 @@ describe('with results waiting to upload', () => {
     'the forecast after a review at stage %i (missed: %s) is what the upload confirms',
     async (stage, miss) => {
       const { offline, online } = await reviewOffline(stage, miss);
-      expect(offline.due.count).toBe(0);
+      expect(offline).toMatchObject({ due: { count: 0 }, nextAwaitsUpload: true });
+      expect(online.nextAwaitsUpload).toBe(false);
       expect(offline.outlook.kind).toBe('nextLevel');
       expect(offline.outlook).toEqual(online.outlook);
       expect(offline.decidingKanji[0]?.stage).toBe(stage);

@@ -6,6 +6,7 @@ import type { Arrival } from '../domain/reminders/plan';
 import type { SubjectKind } from '../domain/subject';
 import { DAY, floorToHour, HOUR } from '../domain/time';
 import { readFigures } from '../storage/dashboard';
+import { readReturning } from './forecast';
 import {
   decidingKanji,
   outlookOf,
@@ -29,6 +30,8 @@ export interface Dashboard {
   hours: Arrival[];
   /** The first review still to come. */
   nextAt: number | null;
+  /** Nothing is due, and an unsent result should bring a review before `nextAt`. */
+  nextAwaitsUpload: boolean;
   outlook: Outlook;
   decidingKanji: StagedSubject[];
 }
@@ -45,6 +48,7 @@ export const dashboardQuery: Query<Dashboard | null> = {
     const count = radical + kanji + vocabulary + kana;
     // The pace needs only the totals, so nothing here grows with the history.
     const evidence = { statistics: [], slots: recentStudy ? [recentStudy] : [], chosenHours: null };
+    const returning = count === 0 ? await readReturning(storage) : [];
     return {
       now,
       learner: level.learner,
@@ -60,6 +64,7 @@ export const dashboardQuery: Query<Dashboard | null> = {
         count: arriving[index + 1] ?? 0,
       })),
       nextAt,
+      nextAwaitsUpload: returning.some(({ availableAt }) => availableAt < (nextAt ?? Infinity)),
       outlook: outlookOf(level, now),
       decidingKanji: decidingKanji(level, now, KANJI_SHOWN),
     };

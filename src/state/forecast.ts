@@ -4,7 +4,13 @@ import { HABIT_DAYS, learnHabits } from '../domain/forecast/habits';
 import { intervalsOf } from '../domain/forecast/level';
 import { likelyDate } from '../domain/forecast/likelyDate';
 import { usualHours } from '../domain/forecast/routine';
-import { lessonLoad, timeForReviews, workload, WORKLOAD_DAYS } from '../domain/forecast/workload';
+import {
+  lessonLoad,
+  timeForReviews,
+  workload,
+  WORKLOAD_DAYS,
+  type DueGroup,
+} from '../domain/forecast/workload';
 import { deviceZone, localDay, noonOf } from '../domain/forecast/zone';
 import { expectedAfter } from '../domain/outbox/expected';
 import type { Arrival } from '../domain/reminders/plan';
@@ -20,6 +26,7 @@ import {
   readUnsentResults,
 } from '../storage/forecast';
 import { readSrsSystems } from '../storage/schedule';
+import type { Storage } from '../storage/storage';
 import type { App } from './app';
 import { decidersOf, expectedLevel, SCHEDULE_TOPICS } from './levelUp';
 import type { Query } from './query';
@@ -81,6 +88,18 @@ export const usualHoursQuery: Query<{ hours: number[]; learned: boolean }> = {
   },
 };
 
+/** The reviews that unsent results should bring, once the service has them. */
+export async function readReturning(storage: Storage): Promise<DueGroup[]> {
+  const [unsent, systems] = await Promise.all([
+    readUnsentResults(storage),
+    readSrsSystems(storage),
+  ]);
+  return unsent.flatMap(({ srsSystemId, result }) => {
+    const { stage, availableAt } = expectedAfter(result, intervalsOf(systems, srsSystemId));
+    return availableAt === null ? [] : { srsSystemId, stage, availableAt, count: 1 };
+  });
+}
+
 export interface WorkloadDay {
   /** The day's noon. */
   at: number;
@@ -93,16 +112,12 @@ export interface WorkloadDay {
 export const workloadQuery = remembered(FORECAST_TOPICS, async (app, hours: StudyHours) => {
   const { storage, clock } = app;
   const now = clock.now();
-  const [due, unsent, systems, habits] = await Promise.all([
+  const [due, returning, systems, habits] = await Promise.all([
     readDueGroups(storage, floorToHour(now), now + (WORKLOAD_DAYS + 1) * DAY),
-    readUnsentResults(storage),
+    readReturning(storage),
     readSrsSystems(storage),
     loadHabits(app, hours),
   ]);
-  const returning = unsent.flatMap(({ srsSystemId, result }) => {
-    const { stage, availableAt } = expectedAfter(result, intervalsOf(systems, srsSystemId));
-    return availableAt === null ? [] : { srsSystemId, stage, availableAt, count: 1 };
-  });
   return workload([...due, ...returning], systems, habits, now).map(
     ({ day, reviews }): WorkloadDay => ({
       at: noonOf(day, deviceZone),

@@ -30,18 +30,21 @@ export interface StoredLevel {
   systems: SrsSystem[];
 }
 
-const LEVEL_ROWS = `WITH kanji AS MATERIALIZED (
-    SELECT s.id, c.json -> 'componentIds' AS components FROM subjects s JOIN subject_cores c ON c.id = s.id
-    WHERE s.level = l.level AND s.type = 'kanji' AND ${VISIBLE})
-  SELECT json_group_array(json_object('subject', ${BRIEF}, 'srsSystemId', s.srs_system_id,
-    'componentIds', json(coalesce((SELECT components FROM kanji WHERE id = s.id), '[]')),
+const KANJI = `s.level = l.level AND s.type = 'kanji' AND ${VISIBLE}`;
+
+const LEVEL_ROWS = `SELECT json_group_array(json_object('subject', ${BRIEF},
+    'srsSystemId', s.srs_system_id, 'componentIds', c.json -> 'componentIds',
     'assignment', iif(a.id IS NULL, NULL, json_object('stage', a.stage, 'unlockedAt', a.unlocked_at,
       'availableAt', a.available_at, 'passedAt', a.passed_at)),
     'reviews', coalesce(r.meaning_right, 0), 'misses', coalesce(r.meaning_wrong + r.reading_wrong, 0),
     'held', ${bool(UNSENT)}, 'unsent', json((SELECT ${UNSENT_RESULT} FROM outbox o WHERE ${AWAITED}))))
-  FROM subjects s LEFT JOIN assignments a ON a.subject_id = s.id AND NOT a.hidden
+  FROM subjects s JOIN subject_cores c ON c.id = s.id
+  LEFT JOIN assignments a ON a.subject_id = s.id AND NOT a.hidden
   LEFT JOIN statistics r ON r.subject_id = s.id
-  WHERE s.id IN (SELECT id FROM kanji UNION SELECT value FROM kanji, json_each(components)) AND ${VISIBLE}`;
+  WHERE ${VISIBLE} AND s.id IN (
+    SELECT s.id FROM subjects s WHERE ${KANJI} UNION
+    SELECT part.value FROM subjects s JOIN subject_cores c ON c.id = s.id,
+      json_each(c.json, '$.componentIds') part WHERE ${KANJI})`;
 
 /** A `StoredLevel`: the kanji of `l`'s level, and their components. */
 export const LEVEL = `json_object(

@@ -17,7 +17,9 @@ import { Count } from './Count';
 import { ResumeOffer } from './ResumeOffer';
 import { describeNothingDue } from './wording';
 
-export function ReviewsCard({ due, nextAt, now }: Pick<Dashboard, 'due' | 'nextAt' | 'now'>) {
+type Props = Pick<Dashboard, 'due' | 'nextAt' | 'nextAwaitsUpload' | 'now'>;
+
+export function ReviewsCard({ due, nextAt, nextAwaitsUpload, now }: Props) {
   const app = useApp();
   const navigator = useNavigator();
   const { fills } = useTheme();
@@ -29,7 +31,9 @@ export function ReviewsCard({ due, nextAt, now }: Pick<Dashboard, 'due' | 'nextA
         <Row gap="md">
           <Icon name="done" size={24} tone="muted" />
           <Text variant="heading" heading={2}>
-            {describeNothingDue(nextAt, now)}
+            {nextAwaitsUpload
+              ? 'No reviews due — more once your results upload'
+              : describeNothingDue(nextAt, now)}
           </Text>
         </Row>
       </Card>

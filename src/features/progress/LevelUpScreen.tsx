@@ -33,10 +33,14 @@ export function LevelUpScreen() {
                 )}
               </OutlookCard>
               <HoldingLessonsCard lessons={levelUp.lessons} />
-              <DecidingReviewsCard reviews={levelUp.reviews} now={now} />
             </>
           }
-          right={<StudyHoursCard />}
+          right={
+            <>
+              <DecidingReviewsCard reviews={levelUp.reviews} now={now} />
+              <StudyHoursCard />
+            </>
+          }
         />
       ) : (
         <LoadingState />

@@ -83,7 +83,7 @@ function Chart({ stays, typicalDays }: Pace) {
       {labelled &&
         labels(
           ({ days }) => `${formatNumber(days)}d`,
-          ({ days }) => HEIGHT - heightOf(days),
+          ({ days }) => HEIGHT - heightOf(Math.max(days, typicalDays ?? 0)),
         )}
       <View>
         <Svg
