@@ -1,8 +1,15 @@
 import { useSyncExternalStore } from 'react';
 
+// Measuring forces a layout, so it is done when the viewport changes and not at every render.
+let covered = 0;
+
 function subscribe(onChange: () => void) {
-  window.visualViewport?.addEventListener('resize', onChange);
-  return () => window.visualViewport?.removeEventListener('resize', onChange);
+  function measure() {
+    covered = coveredHeight();
+    onChange();
+  }
+  window.visualViewport?.addEventListener('resize', measure);
+  return () => window.visualViewport?.removeEventListener('resize', measure);
 }
 
 function coveredHeight(): number {
@@ -13,5 +20,5 @@ function coveredHeight(): number {
 }
 
 export function useKeyboardHeight(): number {
-  return useSyncExternalStore(subscribe, coveredHeight);
+  return useSyncExternalStore(subscribe, () => covered);
 }
