@@ -6,10 +6,14 @@ import type { Subject, SubjectBrief } from '../domain/subject';
 import { readTimesConfused } from '../storage/history';
 import { readStanding, readTallies, readWrongAnswers, type Tally } from '../storage/itemRecord';
 import { readJottings } from '../storage/materials';
+import type { Storage } from '../storage/storage';
 import { readBriefs, readSubjects } from '../storage/subjects';
 import type { Query } from './query';
 
 export type { Tally };
+
+/** Null where there is no data, and `unreachable` where a browser could not fetch it. */
+export type Strokes = string[] | null | 'unreachable';
 
 /** All that a lesson teaches of a subject. */
 export interface Item {
@@ -17,18 +21,24 @@ export interface Item {
   jottings: Jottings;
   components: SubjectBrief[];
   lookAlikes: SubjectBrief[];
+  /** The earliest level first. */
+  usedIn: SubjectBrief[];
+  strokes: Strokes;
 }
 
 /** An item, and how the learner has fared with it. */
 export interface ItemRecord extends Item {
-  usedIn: SubjectBrief[];
   tallies: { meaning: Tally; reading: Tally } | null;
   misses: RepeatedMiss[];
   confusedWith: { subject: SubjectBrief; times: number }[];
 }
 
-// Each of these three is null for a subject that is unknown, hidden or beyond the subscription.
+async function strokesOf({ type, characters }: Subject): Promise<Strokes> {
+  if (type !== 'kanji' || characters === null) return null;
+  return loadStrokes(characters).catch(() => 'unreachable' as const);
+}
 
+/** Null for a subject that is unknown, hidden or beyond the subscription, as are the next two. */
 export const itemQuery: Query<Item | null, [subjectId: number]> = {
   topics: ['subjects', 'learner', 'materials'],
   async load({ storage }, id) {
@@ -37,11 +47,14 @@ export const itemQuery: Query<Item | null, [subjectId: number]> = {
       readJottings(storage, id),
     ]);
     if (!subject) return null;
-    const [components, lookAlikes] = await Promise.all([
+    const [components, lookAlikes, usedIn, strokes] = await Promise.all([
       readBriefs(storage, subject.componentIds),
       readBriefs(storage, subject.lookAlikeIds),
+      readBriefs(storage, subject.usedInIds),
+      strokesOf(subject),
     ]);
-    return { subject, jottings, components, lookAlikes };
+    usedIn.sort((a, b) => a.level - b.level);
+    return { subject, jottings, components, lookAlikes, usedIn, strokes };
   },
 };
 
@@ -49,29 +62,21 @@ export const itemRecordQuery: Query<ItemRecord | null, [subjectId: number]> = {
   topics: [...itemQuery.topics, 'progress', 'history'],
   async load(app, id) {
     const { storage } = app;
-    const [item, tallies, wrongAnswers, timesConfused] = await Promise.all([
+    const [item, tallies, wrongAnswers, confusedWith] = await Promise.all([
       itemQuery.load(app, id),
       readTallies(storage, id),
       readWrongAnswers(storage, id),
-      readTimesConfused(storage, id),
+      readConfusedWith(storage, id),
     ]);
-    if (!item) return null;
-    const [usedIn, confused] = await Promise.all([
-      readBriefs(storage, item.subject.usedInIds),
-      readBriefs(storage, [...timesConfused.keys()]),
-    ]);
-    return {
-      ...item,
-      usedIn: usedIn.sort((a, b) => a.level - b.level),
-      tallies,
-      misses: countMisses(wrongAnswers),
-      confusedWith: confused.map(subject => ({
-        subject,
-        times: timesConfused.get(subject.id) ?? 0,
-      })),
-    };
+    return item && { ...item, tallies, misses: countMisses(wrongAnswers), confusedWith };
   },
 };
+
+async function readConfusedWith(storage: Storage, id: number) {
+  const times = await readTimesConfused(storage, id);
+  const subjects = await readBriefs(storage, [...times.keys()]);
+  return subjects.map(subject => ({ subject, times: times.get(subject.id) ?? 0 }));
+}
 
 export const headlineQuery: Query<
   { subject: SubjectBrief; standing: Standing } | null,
@@ -85,12 +90,6 @@ export const headlineQuery: Query<
     ]);
     return subject && standing ? { subject, standing } : null;
   },
-};
-
-/** Null where there is no data, and `unreachable` where a browser could not fetch it. */
-export const strokesQuery: Query<string[] | null | 'unreachable', [character: string]> = {
-  topics: [],
-  load: (_app, character) => loadStrokes(character).catch(() => 'unreachable'),
 };
 
 export const pitchQuery: Query<number | null, [characters: string, reading: string]> = {

@@ -18,8 +18,8 @@ import type { Ticks } from './useTicks';
 const CHIP_FRAME = 52;
 const NOTE_WIDTH = 60;
 const ROW_HEIGHT = 56;
-/** The footer and title bar, which no row is drawn behind. */
-const BARS_HEIGHT = 200;
+/** The title bar and the footer, which leave the rest to the rows. */
+const BARS_HEIGHT = 220;
 
 export function LessonList({ waiting, ticks }: { waiting: WaitingLessons; ticks: Ticks }) {
   const { lessons, holdingIds } = waiting;
@@ -65,7 +65,7 @@ export function LessonList({ waiting, ticks }: { waiting: WaitingLessons; ticks:
       extraData={ticks.ticked}
       renderItem={({ item }) => draw(item)}
       ListHeaderComponent={<QuickPicks waiting={waiting} ticks={ticks} />}
-      initialNumToRender={Math.ceil((height - BARS_HEIGHT) / ROW_HEIGHT) + 1}
+      initialNumToRender={Math.max(4, Math.floor((height - BARS_HEIGHT) / ROW_HEIGHT))}
       maxToRenderPerBatch={4}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

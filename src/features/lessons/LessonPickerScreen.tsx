@@ -30,7 +30,7 @@ export function LessonPickerScreen() {
           <Button
             variant="quiet"
             tone="ink"
-            label={picked.length > 0 ? 'Clear' : `Tick first ${next.length}`}
+            label={picked.length > 0 ? 'Clear' : `Select first ${next.length}`}
             onPress={() => ticks.toggleAll(picked.length > 0 ? picked : next)}
           />
         )

@@ -3,7 +3,7 @@ import { kindOf, SUBJECT_KINDS } from '../../domain/subject';
 import type { WaitingLessons } from '../../state/lessons';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { formatCount, formatNumber } from '../../ui/format';
+import { formatCount } from '../../ui/format';
 import { KIND_PLURALS } from '../../ui/kindNames';
 import { Row, Stack } from '../../ui/Stack';
 import { space } from '../../ui/tokens';
@@ -22,6 +22,8 @@ export function QuickPicks({ waiting, ticks }: { waiting: WaitingLessons; ticks:
   });
   if (holdingIds.length + spread.length === 0) return null;
 
+  // Several share one line, which has no room for the verb.
+  const [all, none] = spread.length > 1 ? ['All', 'No'] : ['Select all', 'Deselect all'];
   const holdUp = holdingIds.length === 1 ? 'holds up' : 'hold up';
   return (
     <Stack gap="sm" style={styles.picks}>
@@ -30,7 +32,7 @@ export function QuickPicks({ waiting, ticks }: { waiting: WaitingLessons; ticks:
           icon="clock"
           message={`${formatCount(holdingIds.length, 'lesson')} ${holdUp} your level-up`}
           action={{
-            label: allTicked(holdingIds) ? 'Untick' : 'Tick',
+            label: allTicked(holdingIds) ? 'Deselect' : 'Select',
             onPress: () => ticks.toggleAll(holdingIds),
           }}
         />
@@ -42,7 +44,9 @@ export function QuickPicks({ waiting, ticks }: { waiting: WaitingLessons; ticks:
               key={kind}
               variant="secondary"
               tone={kind}
-              label={`${allTicked(ids) ? 'Untick' : 'Tick'} all ${formatNumber(ids.length)} ${KIND_PLURALS[kind].toLowerCase()}`}
+              grow
+              style={styles.kind}
+              label={`${allTicked(ids) ? none : all} ${KIND_PLURALS[kind].toLowerCase()}`}
               onPress={() => ticks.toggleAll(ids)}
             />
           ))}
@@ -52,4 +56,7 @@ export function QuickPicks({ waiting, ticks }: { waiting: WaitingLessons; ticks:
   );
 }
 
-const styles = StyleSheet.create({ picks: { marginBottom: space.md } });
+const styles = StyleSheet.create({
+  picks: { marginBottom: space.md },
+  kind: { paddingHorizontal: space.sm },
+});

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { itemRecordQuery, type ItemRecord } from '../../state/item';
 import { useQuery } from '../../state/useQuery';
 import { LoadingState } from '../../ui/EmptyState';
@@ -24,20 +25,22 @@ export function ItemDetail({ subjectId, fullWidth }: Props) {
 function Cards({ record, fullWidth }: { record: ItemRecord; fullWidth?: boolean }) {
   const cards = useItemCards(record);
   const openItem = useOpenItem();
+  // What a phone has in view is painted first, and the rest a moment later.
+  const whole = useDeferredValue(true, false);
   const times = new Map(record.confusedWith.map(({ subject, times }) => [subject.id, times]));
   const taught = (
     <>
       {cards.strokes}
       {cards.meaning}
       {cards.reading}
-      {cards.sentences}
+      {whole && cards.sentences}
     </>
   );
-  const around = (
+  const around = whole && (
     <>
       {cards.components}
       {cards.lookAlikes}
-      <RelatedCard title="Found in" subjects={record.usedIn} onOpen={openItem} />
+      {cards.usedIn}
       <RecordCard record={record} />
       <RelatedCard
         title="Confused with"

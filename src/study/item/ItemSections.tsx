@@ -45,6 +45,7 @@ export function LessonSections({ item }: { item: Item }) {
           {cards.strokes}
           {cards.sentences}
           {cards.lookAlikes}
+          {cards.usedIn}
         </>
       }
     />

@@ -1,10 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { distinctReadings } from '../../domain/recordings';
 import type { Reading, ReadingType } from '../../domain/subject';
 import type { Item } from '../../state/item';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Span, Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
 import { Jottings } from './Jottings';
 import { Mnemonic } from './Mnemonic';
 import { WordReading } from './WordReading';
@@ -50,12 +51,12 @@ export function ReadingCard({ item, meaningCovered }: { item: Item; meaningCover
 function KanjiReadings({ readings }: { readings: Reading[] }) {
   const types = [...new Set(readings.map(({ type }) => type))];
   return (
-    <Row wrap align="flex-start" gap="xl" style={GROUPS}>
+    <Row wrap align="flex-start" gap="xl" style={styles.groups}>
       {types.map(type => {
         const group = readings.filter(reading => reading.type === type);
         const asked = types.length > 1 && group.some(({ accepted }) => accepted);
         return (
-          <View key={type} style={GROUP}>
+          <View key={type} style={styles.group}>
             <Text variant="caption" tone="muted">
               {type ? TYPE_NAMES[type] : 'Other'}
               {asked && ' · asked'}
@@ -74,5 +75,4 @@ function KanjiReadings({ readings }: { readings: Reading[] }) {
   );
 }
 
-const GROUPS = { rowGap: 8 };
-const GROUP = { maxWidth: '100%' } as const;
+const styles = StyleSheet.create({ groups: { rowGap: space.sm }, group: { maxWidth: '100%' } });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { mentionsReading } from '../../domain/spoilers';
 import type { Facet, Subject } from '../../domain/subject';
 import { speakSentence } from '../../state/audio';
@@ -34,10 +34,10 @@ function Sentence(props: { japanese: string; english: string | null; playLabel: 
   const app = useApp();
   const { outcome, start } = useSound<Awaited<ReturnType<typeof speakSentence>>>();
   return (
-    <View>
+    <Stack gap="sm">
       <Row align="flex-start" gap="md">
         <Stack grow gap="none">
-          <Text japanese selectable style={JAPANESE}>
+          <Text japanese selectable style={styles.japanese}>
             {japanese}
           </Text>
           {english !== null && <Text tone="muted">{english}</Text>}
@@ -52,11 +52,9 @@ function Sentence(props: { japanese: string; english: string | null; playLabel: 
         )}
       </Row>
       {(outcome === 'no-voice' || outcome === 'failed') && (
-        <View style={TROUBLE}>
-          <VoiceTrouble missing={outcome === 'no-voice'} />
-        </View>
+        <VoiceTrouble missing={outcome === 'no-voice'} />
       )}
-    </View>
+    </Stack>
   );
 }
 
@@ -75,5 +73,4 @@ function VoiceTrouble({ missing }: { missing: boolean }) {
   );
 }
 
-const JAPANESE = { fontSize: 17, lineHeight: 26 };
-const TROUBLE = { marginTop: 8 };
+const styles = StyleSheet.create({ japanese: { fontSize: 17, lineHeight: 26 } });

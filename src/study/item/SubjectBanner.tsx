@@ -18,6 +18,8 @@ const GLYPH_SIZES = [84, 60, 44];
 const LONG_WORD_SIZE = 44;
 /** Under this height, the banner leaves more of the screen to the cards. */
 const SHORT_SCREEN = 660;
+/** A phone on its side has room for one line, whatever the word. */
+const SIDEWAYS_PHONE = 480;
 const NARROWEST_PANE = 360;
 
 interface Props {
@@ -74,7 +76,10 @@ function Names(props: { subject: SubjectBrief; note?: string; inPane: boolean })
   const styles = useStyles();
   const { width, height } = useLayout();
   const short = height < SHORT_SCREEN;
-  const beside = GLYPH_SIZES[[...(subject.characters ?? ' ')].length - 1];
+  const oneLine = height < SIDEWAYS_PHONE && width > height;
+  const beside = oneLine
+    ? LONG_WORD_SIZE
+    : GLYPH_SIZES[[...(subject.characters ?? ' ')].length - 1];
   return (
     <View style={[styles.names, beside !== undefined && styles.beside]}>
       <SubjectGlyph
@@ -83,7 +88,7 @@ function Names(props: { subject: SubjectBrief; note?: string; inPane: boolean })
         size={Math.round((beside ?? LONG_WORD_SIZE) * (short ? 0.8 : 1))}
         fitWidth={(inPane ? NARROWEST_PANE : width) - 2 * space.xl}
       />
-      <View style={beside !== undefined && styles.words}>
+      <View style={[beside !== undefined && styles.words, oneLine && styles.line]}>
         <Text
           variant={short || subject.primaryMeaning.length > 14 ? 'title' : 'display'}
           tone="onFill"
@@ -119,4 +124,5 @@ const useStyles = makeStyles(() => ({
   names: { paddingHorizontal: space.xs },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   words: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
 }));

@@ -13,7 +13,7 @@ import { ReadingCard } from './ReadingCard';
 import { RelatedCard } from './RelatedCard';
 import { SentencesCard } from './SentencesCard';
 
-type CardName = 'strokes' | Facet | 'components' | 'sentences' | 'lookAlikes';
+type CardName = 'strokes' | Facet | 'components' | 'sentences' | 'lookAlikes' | 'usedIn';
 
 interface Options {
   /** Nothing leads away from a quiz: another page could give an answer away, or start a session. */
@@ -54,6 +54,7 @@ export function useItemCards(item: Item, options: Options = {}): Record<CardName
     strokes: subject.type === 'kanji' && subject.characters !== null && (
       <StrokeOrderCard
         character={subject.characters}
+        paths={item.strokes}
         onWrite={inQuiz || covered ? undefined : write}
       />
     ),
@@ -73,6 +74,7 @@ export function useItemCards(item: Item, options: Options = {}): Record<CardName
     components: related(subject.type === 'kanji' ? 'Radicals' : 'Kanji', item.components),
     sentences: <SentencesCard subject={subject} covered={covered} />,
     lookAlikes: related('Look-alikes', item.lookAlikes),
+    usedIn: related('Found in', item.usedIn),
   };
 }
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strokesQuery } from '../../state/item';
-import { useQuery } from '../../state/useQuery';
+import type { Strokes } from '../../state/item';
 import { announce } from '../../ui/announce';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -14,16 +13,15 @@ import { StrokeDiagram } from './StrokeDiagram';
 
 const TITLE = 'Stroke order';
 const SIZE = 132;
-const NO_PATHS: string[] = [];
 
 interface Props {
   character: string;
+  paths: Strokes;
   /** Offers "Write it". */
   onWrite?: () => void;
 }
 
-export function StrokeOrderCard({ character, onWrite }: Props) {
-  const paths = useQuery(strokesQuery, character);
+export function StrokeOrderCard({ character, paths, onWrite }: Props) {
   if (paths === null || paths === 'unreachable') {
     return (
       <Card title={TITLE}>
@@ -35,7 +33,7 @@ export function StrokeOrderCard({ character, onWrite }: Props) {
       </Card>
     );
   }
-  return <Player character={character} paths={paths ?? NO_PATHS} onWrite={onWrite} />;
+  return <Player character={character} paths={paths} onWrite={onWrite} />;
 }
 
 function Player({ character, paths, onWrite }: Props & { paths: string[] }) {
@@ -52,14 +50,14 @@ function Player({ character, paths, onWrite }: Props & { paths: string[] }) {
     setChosen({ stroke: next, playing: false, take: take + 1 });
     announce(describe(next));
   }
-  const control = { variant: 'secondary', grow: true, disabled: count === 0 } as const;
+  const control = { variant: 'secondary', grow: true } as const;
 
   return (
     <Card testID="stroke-order" style={styles.card}>
       <StrokeDiagram
         paths={paths}
         size={SIZE}
-        label={`${character}, ${count > 0 ? formatCount(count, 'stroke') : 'loading'}`}
+        label={`${character}, ${formatCount(count, 'stroke')}`}
         shown={stroke}
         marked={stroke - 1}
         take={take}
@@ -73,7 +71,7 @@ function Player({ character, paths, onWrite }: Props & { paths: string[] }) {
             {TITLE}
           </Text>
           <Text variant="caption" tone="muted">
-            {count > 0 ? describe(stroke) : 'Loading'}
+            {describe(stroke)}
           </Text>
         </View>
         <Stack gap="xs">
