@@ -193,7 +193,9 @@ test('a self-graded review reveals the answer and takes the learner’s word', a
 });
 
 test.describe('on the sample course', () => {
-  test.use({ course: { subjects: sampleCourse } });
+  test.use({
+    course: { subjects: origin => sampleCourse(origin).filter(({ data }) => data.level <= 4) },
+  });
 
   test('a mix-up is named, compared on request, and remembered on the item’s page', async ({
     page,

@@ -1,5 +1,6 @@
 import type { Outcome } from '../domain/outbox/receipt';
-import type { Storage } from './storage';
+import { VISIBLE } from './sql';
+import type { Storage, Write } from './storage';
 
 export interface UploadCounts {
   /** Reviews and lesson starts. */
@@ -36,3 +37,25 @@ export async function readReviewOutcomes(
     ),
   );
 }
+
+export interface Unaccepted {
+  id: number;
+  /** Null for a subject that may not be shown. */
+  name: string | null;
+  outcome: Exclude<Outcome, { status: 'accepted' }>;
+}
+
+/** The latest work that was not simply accepted, refusals first. */
+export function readUnaccepted(storage: Storage): Promise<Unaccepted[]> {
+  return storage.list(
+    `SELECT json_group_array(json_object('id', id, 'name', name, 'outcome', json(outcome))) FROM (
+       SELECT p.id, coalesce(s.characters, s.meaning) AS name, p.outcome
+       FROM receipts p LEFT JOIN subjects s ON s.id = p.subject_id AND ${VISIBLE}
+       WHERE p.status <> 'accepted' ORDER BY p.status DESC, p.id DESC LIMIT 200)`,
+  );
+}
+
+export const markRefusalsSeen = (): Write => ({
+  sql: `UPDATE receipts SET seen = 1 WHERE status = 'refused' AND NOT seen`,
+  topics: ['outbox'],
+});

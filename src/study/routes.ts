@@ -29,15 +29,11 @@ export type Routes = {
   /** Teaches the first batch of these. `afterBatch` is the size of one that was just finished. */
   Lesson: { subjectIds: number[]; afterBatch?: number };
   Item: { id: number };
-  /** `chosen` is a set that the learner brought along, such as a session's misses or one item. */
-  Practice: { chosen: { title: string; subjectIds: number[] } } | undefined;
-  Write: { id: number };
   LevelUp: undefined;
   Workload: undefined;
   StageItems: { group: StageGroup; kind?: SubjectKind };
   LevelGrid: { level: number };
   SyncStatus: undefined;
-  About: undefined;
 };
 
 export const useNavigator = () => useNavigation<NativeStackNavigationProp<Routes>>();

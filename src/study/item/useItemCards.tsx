@@ -31,7 +31,6 @@ export function useOpenItem() {
 export function useItemCards(item: Item, options: Options = {}): Record<CardName, ReactNode> {
   const { inQuiz = false, covered, onUncover } = options;
   const { subject } = item;
-  const navigator = useNavigator();
   const openItem = useOpenItem();
 
   function related(title: string, subjects: SubjectBrief[]) {
@@ -48,15 +47,10 @@ export function useItemCards(item: Item, options: Options = {}): Record<CardName
     );
   }
   const cover = covered && <Cover facet={covered} onPress={onUncover} />;
-  const write = () => navigator.push('Write', { id: subject.id });
 
   return {
     strokes: subject.type === 'kanji' && subject.characters !== null && (
-      <StrokeOrderCard
-        character={subject.characters}
-        paths={item.strokes}
-        onWrite={inQuiz || covered ? undefined : write}
-      />
+      <StrokeOrderCard character={subject.characters} paths={item.strokes} />
     ),
     meaning:
       covered === 'meaning' ? (

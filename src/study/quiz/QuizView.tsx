@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useEffect, useRef, type ComponentRef } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { facetOf } from '../../domain/question';
@@ -21,7 +21,6 @@ import { useLayout } from '../../ui/useLayout';
 import { AddSynonymDialog } from '../item/AddSynonymDialog';
 import { ItemSections } from '../item/ItemSections';
 import { PermissionBanner } from '../sync/PermissionBanner';
-import { WritingAnswer } from '../writing/WritingAnswer';
 import { MixUpCard } from './MixUpCard';
 import { PromptCard } from './PromptCard';
 import { QuestionLabel, WANTED } from './QuestionLabel';
@@ -59,7 +58,6 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
   const { top } = useSafeAreaInsets();
   const room = height - top - useKeyboardHeight();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [drawing, setDrawing] = useState(false);
 
   const { question } = prompt;
   const facet = question === 'writing' ? null : facetOf(question);
@@ -122,22 +120,13 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
         />
         <ScrollView
           ref={scroller}
-          scrollEnabled={!drawing}
           keyboardShouldPersistTaps="always"
           // A browser would blur the field at any scroll, even the app's own.
           keyboardDismissMode={details && Platform.OS !== 'web' ? 'on-drag' : 'none'}
           contentContainerStyle={[content, styles.content]}
         >
           <QuestionLabel type={subject.type} question={question} />
-          {!facet ? (
-            <WritingAnswer
-              key={turn}
-              subject={subject}
-              marked={answered}
-              onDrawing={setDrawing}
-              onGrade={right => void quiz.grade(turn, right)}
-            />
-          ) : selfGraded ? (
+          {!facet ? null : selfGraded ? (
             <SelfGradedAnswer
               turn={turn}
               facet={facet}
