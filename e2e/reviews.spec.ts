@@ -39,6 +39,7 @@ test('a session runs from the keyboard alone, and Summary shows the new stages',
   await page.keyboard.type('quizzical\n');
   await expect(quiz.mark).toHaveAccessibleName('Wrong');
   await page.keyboard.press('Enter');
+  await expect(quiz.mark).toBeHidden();
   await expect(shown(page, '0% correct · 3 left')).toBeVisible();
   await expect(quiz.field).toBeFocused();
 
@@ -186,6 +187,7 @@ test('a self-graded review reveals the answer and takes the learner’s word', a
   await button(page, 'Show answer').click();
   await expect(shown(page, (await quiz.prompt()).right)).toBeVisible();
   await button(page, 'I was wrong').click();
+  await expect(button(page, 'Show answer')).toBeVisible();
   await expect(button(page, 'Undo')).toBeVisible();
   await page.keyboard.press('Enter');
   await button(page, 'I was right').click();
