@@ -143,6 +143,7 @@ export function createWorld({
       },
       files: {
         recording: async url => ((await fetchFile(url)) ? url : null),
+        cachedRecordings: async () => url => world.cachedFiles.has(url),
         image: async url => ((await fetchFile(url)) ? { kind: 'link', url } : null),
         clear: async () => world.cachedFiles.clear(),
       },

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createDevice } from '../device/createDevice';
 import type { App as RunningApp } from '../state/app';
 import type { Config } from '../state/ground';
+import { redoReminders } from '../state/reminders';
 import { AppContext, useApp, useSetting } from '../state/useApp';
 import { RadicalImageProvider } from '../ui/RadicalImageProvider';
 import { ThemeProvider } from '../ui/theme';
@@ -45,6 +46,8 @@ function Running() {
   useEffect(() => {
     const stop = runApp(app);
     const returns = AppState.addEventListener('change', state => {
+      // Leaving may cut a session short, and the permission may have changed by the return.
+      if (state !== 'inactive') redoReminders(app);
       if (state !== 'active') return;
       app.minutes.tick();
       void app.syncing.sync();

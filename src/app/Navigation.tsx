@@ -11,6 +11,8 @@ import { ReplaceTokenScreen } from '../features/connect/ReplaceTokenScreen';
 import { ItemScreen } from '../features/item/ItemScreen';
 import { LessonPickerScreen } from '../features/lessons/LessonPickerScreen';
 import { LessonScreen } from '../features/lessons/LessonScreen';
+import { PracticeScreen } from '../features/practice/PracticeScreen';
+import { WriteScreen } from '../features/practice/WriteScreen';
 import { LevelGridScreen } from '../features/progress/LevelGridScreen';
 import { LevelUpScreen } from '../features/progress/LevelUpScreen';
 import { StageItemsScreen } from '../features/progress/StageItemsScreen';
@@ -18,6 +20,7 @@ import { WorkloadScreen } from '../features/progress/WorkloadScreen';
 import { QuizScreen } from '../features/reviews/QuizScreen';
 import { ReviewSetupScreen } from '../features/reviews/ReviewSetupScreen';
 import { SummaryScreen } from '../features/reviews/SummaryScreen';
+import { AboutScreen } from '../features/settings/AboutScreen';
 import { SyncStatusScreen } from '../features/settings/SyncStatusScreen';
 import { useApp } from '../state/useApp';
 import type { Routes } from '../study/routes';
@@ -31,7 +34,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const TITLE = { formatter: () => 'Kanji Vocabulary Study' };
 /** These screens open with a subject's colour, and so with white text, in both themes. */
 const ON_FILL = { statusBarStyle: 'light' } as const;
-/** A swipe from the edge would close the session by accident. */
+/** A swipe from the edge would close a session by accident, or be a stroke of a kanji. */
 const NO_SWIPE = { gestureEnabled: false };
 
 export function Navigation() {
@@ -82,11 +85,14 @@ export function Navigation() {
             <Stack.Screen name="LessonPicker" component={LessonPickerScreen} />
             <Stack.Screen name="Lesson" component={LessonScreen} options={ON_FILL} />
             <Stack.Screen name="Item" component={ItemScreen} options={ON_FILL} />
+            <Stack.Screen name="Practice" component={PracticeScreen} />
+            <Stack.Screen name="Write" component={WriteScreen} options={NO_SWIPE} />
             <Stack.Screen name="LevelUp" component={LevelUpScreen} />
             <Stack.Screen name="Workload" component={WorkloadScreen} />
             <Stack.Screen name="StageItems" component={StageItemsScreen} />
             <Stack.Screen name="LevelGrid" component={LevelGridScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="ReplaceToken" component={ReplaceTokenScreen} />
           </>
         ) : (

@@ -8,6 +8,7 @@ import { cacheImages } from '../state/images';
 import { createMinutes } from '../state/minutes';
 import { createQuiz } from '../state/quiz/quiz';
 import { fetchRecordingsAhead } from '../state/recordingsAhead';
+import { createReminderStatus, keepReminders } from '../state/reminders';
 import { createSettings } from '../state/settings';
 import { createSyncing } from '../state/syncing';
 import { readLearner, readSettings } from '../storage/account';
@@ -35,6 +36,7 @@ export async function openApp(device: Device, config: Config): Promise<App> {
     account: createAccount(ground, syncing, quiz, learner),
     settings: createSettings(storage, saved),
     minutes: createMinutes(ground.clock),
+    reminderStatus: createReminderStatus(),
   };
 }
 
@@ -47,6 +49,7 @@ export function runApp(app: App): () => Promise<void> {
   minutes.tick();
   const stopWatching = storage.watch(['synced'], () => quietly(cacheImages(app)));
   const stopFetchingAhead = fetchRecordingsAhead(app);
+  const stopReminding = keepReminders(app);
   if (account.store.getState().connected) {
     syncing.start();
     const tidied = storage.write(releaseHeld(), pruneReceipts(clock.now() - RECEIPTS_KEPT_FOR));
@@ -60,6 +63,7 @@ export function runApp(app: App): () => Promise<void> {
     minutes.stop();
     stopWatching();
     stopFetchingAhead();
+    stopReminding();
     return syncing.stop();
   };
 }

@@ -10,3 +10,8 @@ export async function loadStrokes(character: string): Promise<string[] | null> {
   const packed = await lookUp(shards, strokesKey(character));
   return packed === null ? null : unpackStrokes(packed);
 }
+
+/** Far quicker than loading them, and rejects alike. */
+export async function hasStrokes(character: string): Promise<boolean> {
+  return (await lookUp(shards, strokesKey(character))) !== null;
+}

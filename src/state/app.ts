@@ -2,6 +2,7 @@ import type { Account } from './account';
 import type { Ground } from './ground';
 import type { Minutes } from './minutes';
 import type { Quiz } from './quiz/quiz';
+import type { ReminderStatus } from './reminders';
 import type { SettingsStore } from './settings';
 import type { Syncing } from './syncing';
 
@@ -12,4 +13,5 @@ export interface App extends Ground {
   syncing: Syncing;
   quiz: Quiz;
   minutes: Minutes;
+  reminderStatus: ReminderStatus;
 }

@@ -1,6 +1,7 @@
 import { SECOND } from '../domain/time';
 import { readImageOnly, readImageUrls } from '../storage/subjects';
 import type { Ground } from './ground';
+import { waitAtMost } from './patience';
 
 /** How long a session's start waits for an image that is not cached yet. */
 const PATIENCE = SECOND;
@@ -21,9 +22,6 @@ export async function findUnshowable(
   const found = radicals.map(async ({ id, imageUrl }) => {
     if (imageUrl && (await device.files.image(imageUrl))) missing.delete(id);
   });
-  await new Promise<void>(resolve => {
-    const cancel = clock.after(PATIENCE, resolve);
-    void Promise.allSettled(found).then(cancel).then(resolve);
-  });
+  await waitAtMost(clock, PATIENCE, found);
   return new Set(missing);
 }

@@ -5,6 +5,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { Chosen } from '../domain/practice/sets';
 import type { Progress } from '../domain/session/session';
 import type { StageGroup } from '../domain/srs';
 import type { SubjectKind } from '../domain/subject';
@@ -29,11 +30,14 @@ export type Routes = {
   /** Teaches the first batch of these. `afterBatch` is the size of one that was just finished. */
   Lesson: { subjectIds: number[]; afterBatch?: number };
   Item: { id: number };
+  Practice: { chosen: Chosen } | undefined;
+  Write: { id: number };
   LevelUp: undefined;
   Workload: undefined;
   StageItems: { group: StageGroup; kind?: SubjectKind };
   LevelGrid: { level: number };
   SyncStatus: undefined;
+  About: undefined;
 };
 
 export const useNavigator = () => useNavigation<NativeStackNavigationProp<Routes>>();

@@ -8,7 +8,8 @@ import { Touchable } from './Touchable';
 interface Props<Value> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; detail?: string }[];
+  /** A list shows each one's `detail` under its label, and its `note` at the right. */
+  options: readonly { value: Value; label: string; detail?: string; note?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -50,6 +51,7 @@ export function RadioList<Value>({ label, options, value, onChange }: Props<Valu
           aria-checked={option.value === value}
           label={option.label}
           detail={option.detail}
+          value={option.note}
           onPress={() => onChange(option.value)}
           leading={<View style={[styles.ring, option.value === value && styles.filled]} />}
           trailing={null}

@@ -1,4 +1,4 @@
-import { dirname } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { isIos } from './platform';
 
 const disk = new Map<string, { bytes: Buffer; mtime: number; source: string }>();
@@ -77,7 +77,12 @@ export const files = {
       requireFolder(folder);
       return [...disk]
         .filter(([path]) => dirname(path) === folder)
-        .map(([path, { bytes, mtime }]) => ({ path, size: bytes.length, mtime: mtime / 1000 }));
+        .map(([path, { bytes, mtime }]) => ({
+          name: basename(path),
+          path,
+          size: bytes.length,
+          mtime: mtime / 1000,
+        }));
     },
     async unlink(path: string) {
       if (!folders.has(path)) fileAt(path);

@@ -30,6 +30,15 @@ test.each([
   expect(await createFiles().recording(url('Tree'))).toBeNull();
 });
 
+test('the cache says which recordings it holds, without a download', async () => {
+  const files = createFiles();
+  expect((await files.cachedRecordings())(url('tree'))).toBe(false);
+  serve('ID3 sound');
+  await files.recording(url('tree'));
+  expect([url('tree'), url('bush')].map(await files.cachedRecordings())).toEqual([true, false]);
+  expect(phone.files.downloads).toHaveLength(1);
+});
+
 test('the stand-in’s recordings and images are accepted', async () => {
   serve(smallCourseFile('small-audio-1')!.body);
   expect(await createFiles().recording(url('tree'))).not.toBeNull();

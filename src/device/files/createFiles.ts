@@ -2,12 +2,13 @@ import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
+  readDir,
   readFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { download, fileName } from './download';
 import type { Files, RadicalImage } from './files';
-import { recordingCache } from './recordingCache';
+import { recordingCache, recordingName } from './recordingCache';
 
 const RECORDINGS = `${CachesDirectoryPath}/recordings`;
 // The system may empty its caches, and a radical cannot be reviewed offline without its image.
@@ -16,6 +17,11 @@ const IMAGES = `${DocumentDirectoryPath}/images`;
 export function createFiles(): Files {
   return {
     recording: shareRequests(recordingCache(RECORDINGS)),
+    async cachedRecordings() {
+      const files = (await exists(RECORDINGS)) ? await readDir(RECORDINGS) : [];
+      const names = new Set(files.map(({ name }) => name));
+      return url => names.has(recordingName(url));
+    },
     image: shareRequests(image),
     async clear() {
       for (const folder of [RECORDINGS, IMAGES]) if (await exists(folder)) await unlink(folder);

@@ -20,6 +20,11 @@ type Trial = 'usable' | 'unusable' | 'timed-out';
 export function createFiles(): Files {
   return {
     recording: async url => ((await obtain(url, RECORDINGS, 'audio')) ? url : null),
+    async cachedRecordings() {
+      const requests = await (await caches.open(RECORDINGS.name)).keys();
+      const urls = new Set(requests.map(request => request.url));
+      return url => urls.has(url);
+    },
     image: async url => ((await obtain(url, IMAGES, 'img')) ? { kind: 'link', url } : null),
     clear: emptyFileCaches,
   };

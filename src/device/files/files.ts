@@ -8,6 +8,8 @@ export type RadicalImage = { kind: 'svg'; xml: string } | { kind: 'link'; url: s
 export interface Files {
   /** A location that `Audio.play` takes. The cache of recordings is bounded. */
   recording(url: string): Promise<string | null>;
+  /** Lists the cache once, and gives a test of whether a URL's recording was in it. */
+  cachedRecordings(): Promise<(url: string) => boolean>;
   /** Images are few, and stay cached. */
   image(url: string): Promise<RadicalImage | null>;
   clear(): Promise<void>;

@@ -8,13 +8,15 @@ const HEADROOM_BYTES = 5_000_000;
 /** A tag or a frame header. The course gives only MP3, the one format that both phones play. */
 const MP3_START = /^(ID3|\xff[\xe0-\xff])/;
 
+// iOS picks a decoder by extension, which the course's URLs lack.
+export const recordingName = (url: string) => `${fileName(url)}.mp3`;
+
 /** Gives the path of a URL's recording. Those unused for longest make room for new ones. */
 export function recordingCache(folder: string): (url: string) => Promise<string> {
   let bytesSinceTrim = Infinity;
 
   return async url => {
-    // iOS picks a decoder by extension, which the course's URLs lack.
-    const path = `${folder}/${fileName(url)}.mp3`;
+    const path = `${folder}/${recordingName(url)}`;
     if (await exists(path)) {
       await touch(path, new Date());
       return path;

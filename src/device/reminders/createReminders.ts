@@ -26,7 +26,7 @@ export function createReminders(): Reminders {
     isPermitted: async () => permits(await notifee.getNotificationSettings()),
     requestPermission: async () =>
       permits(await notifee.requestPermission({ badge: false, carPlay: false })),
-    openSystemSettings: () =>
+    openSystemSettings: async () =>
       Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings(),
     schedule,
     clear: () => schedule([]),

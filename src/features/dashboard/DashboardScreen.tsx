@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { dashboardQuery } from '../../state/dashboard';
 import { useApp, useLearner, useSyncStatus } from '../../state/useApp';
 import { useQuery } from '../../state/useQuery';
+import { useNavigator } from '../../study/routes';
 import { SyncBanners } from '../../study/sync/SyncBanners';
-import { IconButton } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { LoadingState } from '../../ui/EmptyState';
 import { formatAgo } from '../../ui/format';
 import { Screen } from '../../ui/Screen';
@@ -18,6 +19,7 @@ import { VacationCard } from './VacationCard';
 
 export function DashboardScreen() {
   const { syncing } = useApp();
+  const navigator = useNavigator();
   const { wide } = useLayout();
   const learner = useLearner();
   const busy = useSyncStatus('activity') !== 'idle';
@@ -34,6 +36,14 @@ export function DashboardScreen() {
     ? `Synced ${formatAgo(figures.lastSyncAt, figures.now)}`
     : 'Not synced yet';
   const onVacation = !!learner && learner.vacationStartedAt !== null;
+  const practice = (
+    <Button
+      label="Practice"
+      icon="practice"
+      variant="quiet"
+      onPress={() => navigator.navigate('Practice')}
+    />
+  );
 
   return (
     <Screen
@@ -64,12 +74,14 @@ export function DashboardScreen() {
                 {!onVacation && (
                   <LessonsCard count={figures.lessons} main={figures.due.count === 0} />
                 )}
+                {wide && practice}
               </>
             }
             right={
               <>
                 <LevelUpCard {...figures} />
                 {!onVacation && <HoursCard hours={figures.hours} />}
+                {!wide && practice}
               </>
             }
           />

@@ -41,6 +41,17 @@ export function SummaryScreen() {
 
   const footer = (
     <Stack gap="sm">
+      {missedIds.length > 0 && (
+        <Button
+          label={`Practise ${formatCount(missedIds.length, 'miss', 'misses')}`}
+          variant="secondary"
+          onPress={() =>
+            navigator.push('Practice', {
+              chosen: { title: 'This session’s misses', subjectIds: missedIds },
+            })
+          }
+        />
+      )}
       <Button
         label="Back to Dashboard"
         onPress={() => navigator.popTo('Tabs', { screen: 'Dashboard' })}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { MAX_NOTE_LENGTH } from '../../domain/studyMaterial';
 import type { Facet, SubjectCore } from '../../domain/subject';
 import { removeSynonym, setNote } from '../../state/jottings';
@@ -30,12 +31,17 @@ export function Jottings({ subject, facet, note, synonyms }: Props) {
   const styles = useStyles();
   const [editing, setEditing] = useState<'synonym' | 'note' | null>(null);
   const close = () => setEditing(null);
+  // An edit is a write, and practice sends none.
+  const readOnly = useStore(
+    app.quiz.store,
+    quiz => quiz.session?.plan.policy.purpose === 'practice',
+  );
 
   async function remove(synonym: string) {
     toast((await removeSynonym(app, subject.id, synonym)) ?? `Removed “${synonym}”`);
   }
 
-  if (note === null && !synonyms) return null;
+  if (readOnly ? !note && !synonyms?.length : note === null && !synonyms) return null;
   return (
     <Stack gap="sm">
       {note ? (
@@ -46,10 +52,19 @@ export function Jottings({ subject, facet, note, synonyms }: Props) {
             </Text>
             <Text selectable>{note}</Text>
           </View>
-          <IconButton icon="edit" label={`Edit ${facet} note`} onPress={() => setEditing('note')} />
+          {!readOnly && (
+            <IconButton
+              icon="edit"
+              label={`Edit ${facet} note`}
+              onPress={() => setEditing('note')}
+            />
+          )}
         </Row>
       ) : null}
-      {(synonyms || note === '') && (
+      {readOnly && !!synonyms?.length && (
+        <Text tone="muted">Your synonyms: {synonyms.join(', ')}</Text>
+      )}
+      {!readOnly && (synonyms || note === '') && (
         <Row wrap style={styles.chips}>
           {synonyms?.map(synonym => (
             <RemovableChip key={synonym} label={synonym} onRemove={() => void remove(synonym)} />

@@ -1,10 +1,12 @@
 import { facetsOf } from '../../domain/subject';
 import type { ItemRecord, Tally } from '../../state/item';
 import { ProgressBar } from '../../ui/Bars';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { formatNumber, formatPercent } from '../../ui/format';
 import { Row, Stack } from '../../ui/Stack';
 import { Span, Text } from '../../ui/Text';
+import { useNavigator } from '../routes';
 
 const MISSES_SHOWN = 5;
 const TIMES = ['once', 'twice', 'three times', 'four times', 'five times'];
@@ -13,6 +15,9 @@ export const formatTimes = (times: number) => TIMES[times - 1] ?? `${formatNumbe
 
 /** How the learner has fared with an item, and the way to drill it. */
 export function RecordCard({ record: { subject, tallies, misses } }: { record: ItemRecord }) {
+  const navigator = useNavigator();
+  // Not named by its characters: the title stays in view while they are being asked for.
+  const chosen = { title: 'This item', subjectIds: [subject.id] };
   return (
     <Card title="Your answers">
       {tallies ? (
@@ -35,6 +40,12 @@ export function RecordCard({ record: { subject, tallies, misses } }: { record: I
           ))}
         </Stack>
       )}
+      <Button
+        variant="secondary"
+        icon="practice"
+        label="Practise"
+        onPress={() => navigator.push('Practice', { chosen })}
+      />
     </Card>
   );
 }

@@ -31,6 +31,7 @@ export function useOpenItem() {
 export function useItemCards(item: Item, options: Options = {}): Record<CardName, ReactNode> {
   const { inQuiz = false, covered, onUncover } = options;
   const { subject } = item;
+  const navigator = useNavigator();
   const openItem = useOpenItem();
 
   function related(title: string, subjects: SubjectBrief[]) {
@@ -47,10 +48,15 @@ export function useItemCards(item: Item, options: Options = {}): Record<CardName
     );
   }
   const cover = covered && <Cover facet={covered} onPress={onUncover} />;
+  const write = () => navigator.push('Write', { id: subject.id });
 
   return {
     strokes: subject.type === 'kanji' && subject.characters !== null && (
-      <StrokeOrderCard character={subject.characters} paths={item.strokes} />
+      <StrokeOrderCard
+        character={subject.characters}
+        paths={item.strokes}
+        onWrite={inQuiz || covered ? undefined : write}
+      />
     ),
     meaning:
       covered === 'meaning' ? (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentRef } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { facetOf } from '../../domain/question';
@@ -21,6 +21,7 @@ import { useLayout } from '../../ui/useLayout';
 import { AddSynonymDialog } from '../item/AddSynonymDialog';
 import { ItemSections } from '../item/ItemSections';
 import { PermissionBanner } from '../sync/PermissionBanner';
+import { WritingAnswer } from '../writing/WritingAnswer';
 import { MixUpCard } from './MixUpCard';
 import { PromptCard } from './PromptCard';
 import { QuestionLabel, WANTED } from './QuestionLabel';
@@ -58,6 +59,7 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
   const { top } = useSafeAreaInsets();
   const room = height - top - useKeyboardHeight();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [drawing, setDrawing] = useState(false);
 
   const { question } = prompt;
   const facet = question === 'writing' ? null : facetOf(question);
@@ -120,13 +122,24 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
         />
         <ScrollView
           ref={scroller}
+          scrollEnabled={!drawing}
+          // A quick stroke could start a bounce before the pad has had scrolling turned off.
+          alwaysBounceVertical={!!facet}
           keyboardShouldPersistTaps="always"
           // A browser would blur the field at any scroll, even the app's own.
           keyboardDismissMode={details && Platform.OS !== 'web' ? 'on-drag' : 'none'}
           contentContainerStyle={[content, styles.content]}
         >
           <QuestionLabel type={subject.type} question={question} />
-          {!facet ? null : selfGraded ? (
+          {!facet ? (
+            <WritingAnswer
+              key={turn}
+              subject={subject}
+              marked={answered}
+              onDrawing={setDrawing}
+              onGrade={right => void quiz.grade(turn, right)}
+            />
+          ) : selfGraded ? (
             <SelfGradedAnswer
               turn={turn}
               facet={facet}

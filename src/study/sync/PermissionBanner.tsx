@@ -1,7 +1,7 @@
 import { useSyncStatus } from '../../state/useApp';
 import { Banner } from '../../ui/Banner';
-import { plural } from '../../ui/format';
 import { useNavigator } from '../routes';
+import { describeMissing } from './wording';
 
 /** Names what the token may not do, from the first refusal on. */
 export function PermissionBanner() {
@@ -12,7 +12,7 @@ export function PermissionBanner() {
     <Banner
       variant="warning"
       icon="key"
-      message={`Your token lacks the ${missing.join(' and ')} ${plural(missing.length, 'permission')}`}
+      message={describeMissing(missing)}
       detail="Your work is kept here, and uploads once the token allows it."
       action={{ label: 'Replace token', onPress: () => navigator.navigate('ReplaceToken') }}
     />

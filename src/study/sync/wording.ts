@@ -1,5 +1,5 @@
 import type { SyncStatus } from '../../state/syncing';
-import { formatCount } from '../../ui/format';
+import { formatCount, plural } from '../../ui/format';
 
 export const PROBLEMS: Record<
   NonNullable<SyncStatus['problem']>,
@@ -22,6 +22,14 @@ export const PROBLEMS: Record<
     detail: 'Its storage may be full. Free some space, then sync again.',
   },
 };
+
+export const VACATION = {
+  message: 'You are on vacation',
+  detail: 'Unsent work is held here until you end the vacation on the WaniKani website.',
+};
+
+export const describeMissing = (missing: SyncStatus['missingPermissions']) =>
+  `Your token lacks the ${missing.join(' and ')} ${plural(missing.length, 'permission')}`;
 
 /** "3 results", "1 synonym or note", "3 results and 2 synonyms or notes" */
 export function describeUnsent({ results, edits }: { results: number; edits: number }): string {
