@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { PLATFORMS, ROOT, run, runReactNative, type Platform } from './run';
 
 interface Manifest {
-  dependencies: Record<string, string>;
+  devDependencies: Record<string, string>;
   codegenConfig?: { name: string; includesGeneratedCode?: boolean };
 }
 
@@ -12,7 +12,7 @@ const manifestIn = (folder: string) =>
   JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8')) as Manifest;
 
 const nativeLibraries = () =>
-  Object.keys(manifestIn(ROOT).dependencies).filter(library =>
+  Object.keys(manifestIn(ROOT).devDependencies).filter(library =>
     existsSync(join(folderOf(library), 'android')),
   );
 
