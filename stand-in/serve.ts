@@ -3,10 +3,9 @@ import { compress } from 'hono/compress';
 import { serveFile } from './api/files';
 import { sampleCourse } from './course/sampleCourse';
 import type { SubjectResource } from './course/subjectResource';
+import { openDemoService } from './demoService';
 import { listen, type Listener } from './listen';
 import type { Settings } from './service/service';
-import { createStandIn } from './standIn';
-import { openStateFile } from './stateFile';
 
 type Course = readonly SubjectResource[];
 
@@ -25,26 +24,17 @@ function start(api: Listener, files: Listener, options: ServeOptions) {
   const { subjects: course = sampleCourse, stateFile, ...settings } = options;
   const filesOrigin = files.origin;
   const subjects = typeof course === 'function' ? course(filesOrigin) : course;
-  const standIn = createStandIn({ ...settings, subjects, apiOrigin: api.origin, filesOrigin });
-
-  const file = stateFile === undefined ? null : openStateFile(stateFile, subjects);
-  const saved = file?.load();
-  const demo = saved ? standIn.restoreAccount(saved) : standIn.createAccount({ preset: 'demo' });
-  const save = () => file?.save(demo.snapshot());
-  save();
-
+  const service = openDemoService(
+    { ...settings, subjects, apiOrigin: api.origin, filesOrigin },
+    stateFile,
+  );
   const app = new Hono()
     .use(compress({ encoding: 'gzip' }))
-    .get('/sample-token', c => c.json({ token: demo.token }))
-    .all('*', async c => {
-      const response = await standIn.serveApi(c.req.raw);
-      // Before the reply, so that the app never knows of a change that a restart would forget.
-      if (response.ok && ['POST', 'PUT'].includes(c.req.method)) save();
-      return response;
-    });
+    .get('/sample-token', c => c.json({ token: service.demo.token }))
+    .all('*', c => service.serveApi(c.req.raw));
   api.answerWith(app.fetch);
   files.answerWith(serveFile);
-  return { standIn, demo, save };
+  return service;
 }
 
 /** The stand-in over HTTP, on the loopback address only, with a demo learner. */

@@ -8,7 +8,7 @@ export async function launch(appDir: string, { service, port }: Pick<Options, 's
   const { origin, answerWith, close } = await listen(port);
   const routes =
     service.kind === 'sample'
-      ? sampleRoutes(appDir, origin, port === 0 ? null : sampleStateFile(port))
+      ? sampleRoutes(appDir, origin, port === 0 ? undefined : sampleStateFile(port))
       : appRoutes(appDir, { apiUrl: service.url });
   // A site that points its own name at 127.0.0.1 must not be served.
   answerWith(request =>
