@@ -186,7 +186,7 @@ test(
     await button(page, 'Set up').click();
     for (const name of ['Radicals', 'Kanji']) await page.getByRole('checkbox', { name }).click();
     await page.getByRole('radio', { name: 'Lowest level first' }).click();
-    await expect(shown(page, '6 of 9 due match')).toBeVisible();
+    await expect(shown(page, 'Matching: 6 of 9 due reviews')).toBeVisible();
     await button(page, 'Start 6 reviews').click();
 
     const quiz = quizOn(page, standIn);

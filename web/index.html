@@ -22,6 +22,10 @@
         margin: 0;
         overflow: hidden;
       }
+      /* The answer field is a plain input, and the browser's own grey is too dim in the dark. */
+      ::placeholder {
+        color: color-mix(in srgb, currentColor 65%, transparent);
+      }
       #root {
         display: flex;
         flex-direction: column;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SubjectKind } from '../domain/subject';
-import { TickBox } from './Checkbox';
+import { TickBox } from './TickBox';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';

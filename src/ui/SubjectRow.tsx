@@ -24,7 +24,12 @@ export const SubjectRow = memo(function SubjectRow(props: Props) {
   };
   const content = (
     <>
-      <View style={styles.rowSquare}>
+      {/* Colour alone shows the kind and the lock, so the square's label adds them. */}
+      <View
+        role="img"
+        aria-label={subjectLabel(subject, locked && 'Locked')}
+        style={styles.rowSquare}
+      >
         <SubjectSquare subject={subject} locked={locked} />
       </View>
       <View style={styles.words}>
@@ -47,16 +52,10 @@ export const SubjectRow = memo(function SubjectRow(props: Props) {
     </>
   );
   if (!onPress) return <View {...shared}>{content}</View>;
-  // Colour alone shows the kind, so the label adds it. An element at the right speaks for itself.
-  const label =
-    typeof trailing === 'string' || trailing === null
-      ? subjectLabel(subject, subject.primaryMeaning, detail, trailing, locked && 'Locked')
-      : undefined;
   return (
     <Touchable
       {...shared}
       {...(current && { 'aria-current': true })}
-      aria-label={label}
       onPress={() => onPress(subject.id)}
     >
       {content}

@@ -75,8 +75,6 @@ export const WIDE_FROM = 768;
 /** `readable` keeps a line of text near 70 characters, and `wide` holds two columns. */
 export const CONTENT_WIDTH = { readable: 600, wide: 1080 } as const;
 
-export const MOTION_MS = 180;
-
 export const typeScale = {
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '400' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },

@@ -2,7 +2,7 @@ import type { SubjectCore } from '../subject';
 import { hasMeaning, meaningKey } from './keys';
 
 export const MAX_SYNONYMS = 8;
-export const MAX_SYNONYM_LENGTH = 64;
+const MAX_SYNONYM_LENGTH = 64;
 
 /** The text as it is saved: the learner's own spelling, without stray or invisible spacing. */
 export function tidySynonym(text: string): string {

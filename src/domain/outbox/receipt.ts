@@ -1,5 +1,3 @@
-import type { Work } from './work';
-
 export type RecordedCause = 'elsewhere' | 'earlier-upload';
 export type RefusalCause = 'reset' | 'retired' | 'subscription' | 'synonyms-full' | 'unexplained';
 
@@ -8,15 +6,6 @@ export type Outcome =
   | { status: 'accepted'; stage: number | null }
   | { status: 'recorded'; cause: RecordedCause; stage: number | null }
   | { status: 'refused'; cause: RefusalCause; serviceMessage?: string };
-
-export interface Receipt {
-  id: number;
-  subjectId: number;
-  doneAt: number;
-  settledAt: number;
-  work: Work;
-  outcome: Outcome;
-}
 
 const EXPLANATIONS: Record<RecordedCause | RefusalCause, string> = {
   elsewhere: 'Already done on the website or in another app.',

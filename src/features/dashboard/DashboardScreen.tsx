@@ -4,9 +4,11 @@ import { useApp, useLearner, useSyncStatus } from '../../state/useApp';
 import { useQuery } from '../../state/useQuery';
 import { useNavigator } from '../../study/routes';
 import { SyncBanners } from '../../study/sync/SyncBanners';
-import { Button, IconButton } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { LoadingState } from '../../ui/EmptyState';
 import { formatAgo } from '../../ui/format';
+import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Columns } from '../../ui/Stack';
 import { useLayout } from '../../ui/useLayout';
@@ -37,12 +39,9 @@ export function DashboardScreen() {
     : 'Not synced yet';
   const onVacation = !!learner && learner.vacationStartedAt !== null;
   const practice = (
-    <Button
-      label="Practice"
-      icon="practice"
-      variant="quiet"
-      onPress={() => navigator.navigate('Practice')}
-    />
+    <Card gap="none">
+      <ListRow label="Practice" icon="practice" onPress={() => navigator.navigate('Practice')} />
+    </Card>
   );
 
   return (

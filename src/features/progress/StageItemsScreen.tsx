@@ -5,6 +5,7 @@ import { SUBJECT_KINDS } from '../../domain/subject';
 import { stageItemsQuery } from '../../state/progress';
 import { useQuery } from '../../state/useQuery';
 import { useNavigator, useParams } from '../../study/routes';
+import { CardRow } from '../../ui/CardRow';
 import { Segmented } from '../../ui/Choice';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { formatCount } from '../../ui/format';
@@ -50,12 +51,14 @@ export function StageItemsScreen() {
         <FlatList
           data={items}
           keyExtractor={({ subject }) => String(subject.id)}
-          renderItem={({ item: { subject, stage } }) => (
-            <SubjectRow
-              subject={subject}
-              detail={`Level ${subject.level} · ${stageName(stage)}`}
-              onPress={open}
-            />
+          renderItem={({ item: { subject, stage }, index }) => (
+            <CardRow first={index === 0} last={index === items.length - 1}>
+              <SubjectRow
+                subject={subject}
+                detail={`Level ${subject.level} · ${stageName(stage)}`}
+                onPress={open}
+              />
+            </CardRow>
           )}
           initialNumToRender={16}
           windowSize={7}

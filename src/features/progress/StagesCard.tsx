@@ -52,12 +52,14 @@ function StageRow({ group, total, byKind, most }: Standing['groups'][number] & {
           </Span>{' '}
           {formatNumber(total)}
         </Text>
-        <View aria-hidden style={[styles.bar, { width: `${(100 * total) / most}%` }]}>
-          <SegmentedBar
-            label={name}
-            segments={SUBJECT_KINDS.map(kind => ({ value: byKind[kind], color: fills[kind] }))}
-          />
-        </View>
+        {total > 0 && (
+          <View aria-hidden style={[styles.bar, { width: `${(100 * total) / most}%` }]}>
+            <SegmentedBar
+              label={name}
+              segments={SUBJECT_KINDS.map(kind => ({ value: byKind[kind], color: fills[kind] }))}
+            />
+          </View>
+        )}
       </Touchable>
       {SUBJECT_KINDS.map(kind => (
         <Touchable

@@ -35,6 +35,12 @@ const LARGEST_LIMIT = 2000;
 const toggled = <Value,>(values: readonly Value[], value: Value, on: boolean) =>
   on ? [...values, value] : values.filter(other => other !== value);
 
+function describeMatches(matches: number, due: number): string {
+  if (due === 0) return 'No reviews due';
+  if (matches === 0) return 'No due review matches. Widen the filters.';
+  return `Matching: ${formatNumber(matches)} of ${formatCount(due, 'due review')}`;
+}
+
 export function ReviewSetupScreen() {
   const app = useApp();
   const navigator = useNavigator();
@@ -135,12 +141,7 @@ export function ReviewSetupScreen() {
   const footer = (
     <Stack gap="sm">
       <Text aria-live="polite" variant="caption" tone="muted" align="center">
-        {!due
-          ? ' '
-          : due.length === 0
-            ? 'No reviews due'
-            : `${formatNumber(matches)} of ${formatNumber(due.length)} due ${matches === 1 ? 'matches' : 'match'}`}
-        {due && due.length > 0 && matches === 0 ? '. Widen the filters.' : ''}
+        {due ? describeMatches(matches, due.length) : ' '}
       </Text>
       <Button
         label={size > 0 ? `Start ${formatCount(size, 'review')}` : 'Start'}

@@ -95,7 +95,9 @@ export function SearchScreen() {
             contentContainerStyle={styles.details}
           >
             {chosenId === null ? (
-              <EmptyState icon="book" title="Choose an item" message="Its details appear here." />
+              results.length > 0 && (
+                <EmptyState icon="book" title="Choose an item" message="Its details appear here." />
+              )
             ) : (
               <>
                 <ItemHeader subjectId={chosenId} />

@@ -14,16 +14,20 @@ export function SyncBanners() {
   const counts = useQuery(uploadCountsQuery);
   const unsent = counts && describeUnsent(counts);
   const details = { label: 'Details', onPress: () => navigator.navigate('SyncStatus') };
+  // Being underground is nothing to be alarmed by.
+  const offline = problem === 'unreachable' ? PROBLEMS.unreachable.message : undefined;
   return (
     <>
-      {/* Being underground is nothing to be alarmed by. */}
-      {problem === 'unreachable' && (
-        <Banner icon="offline" message={PROBLEMS.unreachable.message} />
-      )}
-      {problem && problem !== 'unreachable' && <Banner variant="warning" {...PROBLEMS[problem]} />}
+      {offline && !unsent && <Banner icon="offline" message={offline} />}
+      {problem && !offline && <Banner variant="warning" {...PROBLEMS[problem]} />}
       <PermissionBanner />
       {unsent ? (
-        <Banner icon="upload" message={`${unsent} waiting to upload`} action={details} />
+        <Banner
+          icon={offline ? 'offline' : 'upload'}
+          message={`${unsent} waiting to upload`}
+          detail={offline}
+          action={details}
+        />
       ) : null}
       {counts && counts.unseenRefusals > 0 && (
         <Banner

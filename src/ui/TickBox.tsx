@@ -1,26 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
-import { ListRow, type ListRowProps } from './ListRow';
 import { useTheme } from './theme';
 import type { Tone } from './tokens';
-
-interface Props extends Pick<ListRowProps, 'label' | 'detail' | 'value' | 'disabled' | 'testID'> {
-  checked: boolean;
-  onChange: (checked: boolean) => void;
-}
-
-export function Checkbox({ checked, onChange, ...row }: Props) {
-  return (
-    <ListRow
-      {...row}
-      role="checkbox"
-      aria-checked={checked}
-      onPress={() => onChange(!checked)}
-      leading={<TickBox checked={checked} tone="ink" />}
-      trailing={null}
-    />
-  );
-}
 
 /** The drawing alone. The tone is that of the ticked box. */
 export function TickBox({ checked, tone }: { checked: boolean; tone: Tone }) {

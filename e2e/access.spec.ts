@@ -1,0 +1,48 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { TOURIST, TOURS } from './support/tour';
+
+const SIZES = { phone: { width: 360, height: 640 }, tablet: { width: 1024, height: 768 } };
+
+test.use({ ...TOURIST, contextOptions: { reducedMotion: 'reduce' } });
+
+/** The labels of controls that are too small for a thumb, or that run off the side. */
+const misfits = (page: Page) =>
+  page
+    .locator('button, [role=checkbox], [role=radio], [role=switch], [role=tab], [role=link]')
+    .filter({ visible: true })
+    .evaluateAll(controls =>
+      controls
+        .filter(control => {
+          const { width, height, left, right } = control.getBoundingClientRect();
+          return Math.round(Math.min(width, height)) < 44 || left < 0 || right > innerWidth + 1;
+        })
+        .map(control => control.ariaLabel ?? control.textContent),
+    );
+
+for (const [size, viewport] of Object.entries(SIZES)) {
+  test.describe(`on a ${size}`, () => {
+    test.use({ viewport });
+
+    for (const [name, tour] of Object.entries(TOURS)) {
+      test(`the ${name} screens pass axe in both themes, and their controls fit`, async ({
+        page,
+        standIn,
+        account,
+        network,
+      }) => {
+        test.slow();
+        await tour({ page, standIn, account, network }, async stop => {
+          for (const colorScheme of ['dark', 'light'] as const) {
+            await page.emulateMedia({ colorScheme });
+            await page.evaluate(() => new Promise(requestAnimationFrame));
+            const { violations } = await new AxeBuilder({ page }).analyze();
+            expect.soft(violations, `${stop}, ${colorScheme}`).toEqual([]);
+          }
+          expect.soft(await misfits(page), stop).toEqual([]);
+        });
+      });
+    }
+  });
+}

@@ -1,0 +1,188 @@
+import { expect, type Page } from '@playwright/test';
+import { sampleCourse } from '../../stand-in/course/sampleCourse';
+import type { Account, StandIn } from '../../stand-in/standIn';
+import { connect } from './actions';
+import { button, idOf, quizOn, shown } from './quiz';
+import type { Interceptor } from './servers';
+
+interface Scene {
+  page: Page;
+  standIn: StandIn;
+  account: Account;
+  network: { intercept(interceptor: Interceptor): void };
+}
+
+/** Called on each screen or state, once it has settled. */
+type Visit = (name: string) => Promise<unknown>;
+
+/** For `test.use`: the learner that the tours expect. */
+export const TOURIST = {
+  course: {
+    subjects: (origin: string) => sampleCourse(origin).filter(({ data }) => data.level <= 5),
+  },
+  accountOptions: { preset: 'demo' },
+} as const;
+
+const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+const back = (page: Page) => button(page, 'Back').click();
+const listed = (page: Page, id: number) =>
+  page.getByTestId(`subject-${id}`).filter({ visible: true }).first();
+
+async function arrive({ page, account }: Scene) {
+  await connect(page, account);
+  await expect(shown(page, /^Synced /)).toBeVisible({ timeout: 60_000 });
+}
+
+/** Each begins on a blank page. Together they pass through every screen and dialog. */
+export const TOURS: Record<string, (scene: Scene, visit: Visit) => Promise<void>> = {
+  async account(scene, visit) {
+    const { page } = scene;
+    await page.goto('/');
+    await button(page, 'Connect').waitFor();
+    await visit('connect');
+    await page.getByLabel('API token', { exact: true }).fill('not-a-token');
+    await button(page, 'Connect').click();
+    await shown(page, 'Token not accepted').waitFor();
+    await visit('connect-refused');
+
+    await arrive(scene);
+    await tab(page, 'Settings');
+    await visit('settings');
+    for (const [name, label] of [
+      ['default-sort', /^Default sort/],
+      ['sign-out', 'Sign out'],
+    ] as const) {
+      await button(page, label).click();
+      await page.getByRole('dialog').waitFor();
+      await visit(name);
+      await button(page, 'Cancel').click();
+    }
+    for (const [name, label] of [
+      ['replace-token', 'Replace token'],
+      ['about', 'About'],
+    ] as const) {
+      await button(page, label).click();
+      await page.getByRole('heading', { name: label }).waitFor();
+      await visit(name);
+      await back(page);
+    }
+  },
+
+  async progress(scene, visit) {
+    const { page } = scene;
+    const detour = async (name: string, label: string | RegExp, sign: string | RegExp) => {
+      await button(page, label).click();
+      await shown(page, sign).waitFor();
+      await visit(name);
+      await back(page);
+    };
+    await arrive(scene);
+    await button(page, /^Likely (?!date)/).waitFor();
+    await visit('dashboard');
+    await detour('level-up', /^Likely /, 'Level-up');
+    await detour('workload', 'Next two weeks', 'Next two weeks');
+    await detour('review-setup', 'Set up', /^Matching: /);
+    await detour('practice', 'Practice', 'Leeches');
+    await tab(page, 'Progress');
+    await shown(page, /Jōyō kanji/).waitFor();
+    await visit('progress');
+    await detour('stage-list', /^Guru \d+ items$/, /^Level \d · Guru/);
+    await detour('level-grid', 'Browse levels', /^Locked · /);
+  },
+
+  async browse(scene, visit) {
+    const { page, standIn } = scene;
+    const search = page.getByLabel('Search', { exact: true }).and(page.getByRole('textbox'));
+    const narrow = page.viewportSize()!.width < 768;
+    await arrive(scene);
+    await tab(page, 'Search');
+    await visit('search-empty');
+    await search.fill('qqqq');
+    await shown(page, 'Nothing found').waitFor();
+    await visit('search-nothing');
+
+    await search.fill('mori');
+    await listed(page, idOf(standIn, '森')).waitFor();
+    await visit('search');
+    await listed(page, idOf(standIn, '森')).click();
+    await button(page, 'Write it').waitFor();
+    await visit('kanji');
+    await button(page, 'Add synonym').click();
+    await page.getByRole('dialog').waitFor();
+    await visit('add-synonym');
+    await button(page, 'Cancel').click();
+    await button(page, 'Write it').click();
+    await page.getByTestId('writing-pad').waitFor();
+    await visit('write');
+    await back(page);
+    if (narrow) await back(page);
+
+    await search.fill('nihon');
+    await listed(page, idOf(standIn, '日本', 'vocabulary')).click();
+    await shown(page, /^Context/).waitFor();
+    await visit('word');
+  },
+
+  async lessons(scene, visit) {
+    const { page } = scene;
+    await arrive(scene);
+    await button(page, 'Pick lessons').click();
+    await page.getByRole('checkbox').first().waitFor();
+    await button(page, /^Select all: .* kanji$/)
+      .first()
+      .click();
+    await shown(page, /^Adds about/).waitFor();
+    await visit('lesson-picker');
+    await button(page, /^Start \d+ lessons?$/).click();
+    await page.getByTestId(/^lesson-/).waitFor();
+    await visit('lesson');
+  },
+
+  async reviews(scene, visit) {
+    const { page, standIn, account, network } = scene;
+    const [rest, body] = [idOf(standIn, '休'), idOf(standIn, '体')];
+    account.arrange({
+      due: [rest, idOf(standIn, '森'), idOf(standIn, '日本', 'vocabulary')],
+      items: [{ subjectId: body, stage: 9 }],
+      clearOthers: true,
+    });
+    const quiz = quizOn(page, standIn);
+    await arrive(scene);
+    network.intercept(() => null);
+    await button(page, 'Start reviews').click();
+    await quiz.card.waitFor();
+    while ((await quiz.prompt()).id !== rest) {
+      const card = await quiz.card.getAttribute('data-testid');
+      await button(page, 'Skip').click();
+      await expect(quiz.card).not.toHaveAttribute('data-testid', card!);
+    }
+    await expect(shown(page, 'Skipped')).toBeHidden();
+    await visit('question');
+    while (!(await page.getByTestId(`prompt-${rest}-meaning`).isVisible())) {
+      await quiz.answer((await quiz.prompt()).id === rest ? 'right' : 'wrong');
+      await quiz.next();
+    }
+    await quiz.submit('きゅう');
+    await page.getByRole('alert').waitFor();
+    await visit('retry');
+    await quiz.submit('body');
+    await button(page, 'Compare').click();
+    await visit('mix-up');
+    await quiz.next();
+    await quiz.answer();
+    await visit('correct');
+    await button(page, 'Details').click();
+    await visit('details');
+    await quiz.next();
+    await quiz.finish();
+    await button(page, 'Back to Dashboard').waitFor();
+    await visit('summary');
+    await button(page, 'Back to Dashboard').click();
+    await shown(page, /waiting to upload/).waitFor();
+    await visit('offline');
+    await tab(page, 'Settings');
+    await button(page, /^Sync status/).click();
+    await shown(page, /^Waiting · /).waitFor();
+    await visit('sync-status');
+  },
+};
