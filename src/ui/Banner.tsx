@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -12,6 +12,9 @@ const LOOKS = {
   warning: { icon: 'warning', tone: 'retry' },
   error: { icon: 'alert', tone: 'wrong' },
 } as const;
+
+/** With less room than this, the action drops to a line of its own. */
+const MESSAGE_WIDTH = 190;
 
 interface Props {
   message: string;
@@ -27,12 +30,13 @@ interface Props {
 export function Banner({ message, detail, variant = 'neutral', icon, action, testID }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const look = LOOKS[variant];
   const alert = useAlert(variant === 'error' ? message : null);
   const outline = variant !== 'neutral' && [styles.outlined, { borderColor: colors[look.tone] }];
   return (
     <View testID={testID} style={[styles.banner, outline]}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon ?? look.icon} tone={look.tone} />
         <View {...alert} style={styles.words}>
           <Text variant="label" style={detail === undefined && styles.alone}>
@@ -62,12 +66,10 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.raised,
   },
   outlined: { borderWidth: 1, backgroundColor: colors.surface },
-  // With less room than this basis, the action drops to a line of its own.
   message: {
     flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
     gap: space.md,
     paddingVertical: space.md,
   },

@@ -31,9 +31,11 @@ interface Props extends Omit<TouchableProps, 'children'> {
   busy?: boolean;
   /** Takes the free width of its row. */
   grow?: boolean;
+  /** For a button in a bar that has no room to wrap. */
+  maxFontSizeMultiplier?: number;
 }
 
-export function Button(props: Props) {
+export function Button({ maxFontSizeMultiplier, ...props }: Props) {
   const { label, variant = 'primary', icon, tone = TONES[variant], busy, grow, ...rest } = props;
   const styles = useStyles();
   return (
@@ -44,7 +46,12 @@ export function Button(props: Props) {
       style={[styles.button, styles[variant], grow && styles.grow, rest.style]}
     >
       <Mark icon={icon} tone={tone} size={18} busy={busy} />
-      <Text variant="label" tone={tone} align="center">
+      <Text
+        variant="label"
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Text>
     </Touchable>

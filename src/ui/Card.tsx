@@ -25,7 +25,7 @@ export function Card(props: Props) {
       {title !== undefined && (
         <View style={gap === 'none' && styles.aboveRows}>
           <View style={styles.header}>
-            <Text variant="heading" heading={2}>
+            <Text variant="heading" heading={2} style={styles.title}>
               {title}
             </Text>
             {typeof trailing === 'string' ? (
@@ -70,6 +70,8 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
+  // A long title wraps beside its note, unless the note needs most of the line.
+  title: { flexGrow: 1, flexBasis: '45%' },
   // A full-sized target overhangs the title's line rather than making it taller.
   action: {
     marginHorizontal: -space.sm,

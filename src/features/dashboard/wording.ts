@@ -27,6 +27,6 @@ export function describeDownload(download: Download | null): { share: number; st
   const { name, from, to } = stretch;
   return {
     share: from + (to - from) * (total > 0 ? saved / total : 1),
-    step: `${name}: ${formatNumber(saved)} of ${formatNumber(total)}`,
+    step: total > 0 ? `${name}: ${formatNumber(saved)} of ${formatNumber(total)}` : `${name}…`,
   };
 }

@@ -58,7 +58,7 @@ export function LessonPages({ pages, batch }: { pages: Item[]; batch: Batch }) {
       subject={page.subject}
       exit={{ icon: 'close', label: 'Leave lessons', onPress: () => navigator.goBack() }}
       title={
-        <Text variant="caption" tone="onFill" bold>
+        <Text variant="caption" tone="onFill" bold maxFontSizeMultiplier={1.3}>
           {`Lesson ${index + 1} of ${pages.length}`}
         </Text>
       }

@@ -40,11 +40,12 @@ export function SummaryScreen() {
   const openItem = useCallback((id: number) => navigator.push('Item', { id }), [navigator]);
 
   const footer = (
-    <Stack gap="sm">
+    <Row wrap>
       {missedIds.length > 0 && (
         <Button
           label={`Practise ${formatCount(missedIds.length, 'miss', 'misses')}`}
           variant="secondary"
+          grow
           onPress={() =>
             navigator.push('Practice', {
               chosen: { title: 'This session’s misses', subjectIds: missedIds },
@@ -54,9 +55,10 @@ export function SummaryScreen() {
       )}
       <Button
         label="Back to Dashboard"
+        grow
         onPress={() => navigator.popTo('Tabs', { screen: 'Dashboard' })}
       />
-    </Stack>
+    </Row>
   );
 
   return (
@@ -111,7 +113,7 @@ function Score({ right, wrong, items }: { right: number; wrong: number; items: n
   return (
     <Card>
       <Row wrap align="baseline" justify="space-between">
-        <Row gap="xs" align="baseline">
+        <Row wrap gap="xs" align="baseline" style={styles.score}>
           <Text variant="figure">{percentCorrect({ right, wrong })}%</Text>
           <Text variant="heading">of answers right</Text>
         </Row>
@@ -161,4 +163,7 @@ function describe(outcome: Outcome | null | undefined): { trailing: string; deta
   return { trailing, detail: outcome.status === 'accepted' ? undefined : explainOutcome(outcome) };
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: space.md, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  score: { flexShrink: 1 },
+  heading: { paddingTop: space.md, paddingBottom: space.sm },
+});

@@ -60,7 +60,7 @@ export function SubjectBanner({ subject, note, exit, title }: Props) {
             {title}
           </Row>
           {kind && (
-            <Text variant="caption" tone="onFill" bold>
+            <Text variant="caption" tone="onFill" bold maxFontSizeMultiplier={1.3}>
               {`${KIND_NAMES[kind]} · Level ${subject.level}`}
             </Text>
           )}

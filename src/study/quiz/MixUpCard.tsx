@@ -87,7 +87,7 @@ function SideBySide({
 
   const side = (title: string, subject: SubjectCore, which: 'asked' | 'answered') => (
     <View style={styles.side}>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
       {comparison.by === 'characters' && !subject.imageUrl ? (
@@ -154,7 +154,7 @@ function Part({
 }) {
   const tone = shared ? 'muted' : 'radical';
   return (
-    <Row gap="xs">
+    <Row wrap gap="xs" justify="center" style={useStyles().part}>
       {!first && (
         <Text variant="caption" tone="muted">
           +
@@ -179,6 +179,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.background,
   },
+  part: { maxWidth: '100%' },
   shortWord: { fontSize: 48, lineHeight: 68 },
   longWord: { fontSize: 28, lineHeight: 42 },
   differs: { textDecorationLine: 'underline' },

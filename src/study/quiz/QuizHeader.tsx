@@ -48,6 +48,7 @@ export function QuizHeader({ session, onLeave, onWrapUp }: Props) {
               label={COMMAND_LABELS.wrapUp}
               variant="quiet"
               tone="onFill"
+              maxFontSizeMultiplier={1.3}
               keepFocus
               onPress={onWrapUp}
             />
