@@ -34,7 +34,7 @@ async function arrive({ page, account }: Scene) {
 }
 
 /** Each begins on a blank page. Together they pass through every screen and dialog. */
-export const TOURS: Record<string, (scene: Scene, visit: Visit) => Promise<void>> = {
+export const TOURS = {
   async account(scene, visit) {
     const { page } = scene;
     await page.goto('/');
@@ -185,4 +185,4 @@ export const TOURS: Record<string, (scene: Scene, visit: Visit) => Promise<void>
     await shown(page, /^Waiting · /).waitFor();
     await visit('sync-status');
   },
-};
+} satisfies Record<string, (scene: Scene, visit: Visit) => Promise<void>>;
