@@ -30,8 +30,12 @@ export interface PageQuery {
   /** A `Page.newestChange` from an earlier fetch. */
   changedAfter?: string | null;
   afterId?: number;
+  ids?: number[];
   subjectIds?: number[];
 }
+
+/** Told the id of a record that cannot be read. Unless it throws, the rest of the page goes on. */
+export type PassOver = (id: number) => void;
 
 export interface Page<Item> {
   /** Ascending, those of unknown types included. */
@@ -61,7 +65,11 @@ export interface ReviewResult {
 /** All that the app asks of the course service. Each call is one request, or a `CourseError`. */
 export interface CourseApi {
   learner(): Promise<Learner>;
-  page<C extends CollectionName>(collection: C, query: PageQuery): Promise<Page<Collections[C]>>;
+  page<C extends CollectionName>(
+    collection: C,
+    query: PageQuery,
+    passOver?: PassOver,
+  ): Promise<Page<Collections[C]>>;
   dueReport(): Promise<DueReport>;
   startLesson(assignmentId: number, doneAt: number | null): Promise<Assignment>;
   submitReview(

@@ -2,11 +2,15 @@ import * as v from 'valibot';
 import type { Http, HttpRequest } from '../device/network/network';
 import { MINUTE, SECOND } from '../domain/time';
 import { CourseError, unreachable, type Failure } from './courseError';
+import { createRateLimit } from './rateLimit';
 import type { ServiceClock } from './serviceClock';
 
 const TIME_OUT = 15 * SECOND;
-/** A page of subjects is megabytes, so once it has begun to arrive it gets longer. */
-const SUBJECTS_TIME_OUT = 2 * MINUTE;
+/**
+ * A page of subjects is megabytes, and a phone's `fetch` shows no progress until all of it has come.
+ * So once one has run out of time, the rest get longer.
+ */
+const SLOW_SUBJECTS_TIME_OUT = 2 * MINUTE;
 const PERMANENT_STATUSES = [400, 404, 409, 410, 413, 422];
 const MAX_MESSAGE_LENGTH = 200;
 
@@ -34,15 +38,19 @@ export function createTransport({
   signal,
 }: TransportOptions): Transport {
   const origin = apiUrl.split('/', 3).join('/');
-  let spentUntil = 0;
+  const rateLimit = createRateLimit(clock);
+  let subjectsTimeOut = TIME_OUT;
 
   async function exchange(method: HttpRequest['method'], url: string, body?: object) {
     const controller = new AbortController();
     const abort = () => controller.abort();
-    let cancelTimeOut = clock.after(TIME_OUT, abort);
+    const forSubjects = url.startsWith(`${apiUrl}/subjects`);
+    const cancelTimeOut = clock.after(forSubjects ? subjectsTimeOut : TIME_OUT, () => {
+      if (forSubjects) subjectsTimeOut = SLOW_SUBJECTS_TIME_OUT;
+      abort();
+    });
     signal?.addEventListener('abort', abort);
     try {
-      const sentAt = clock.now();
       const response = await http(url, {
         method,
         signal: controller.signal,
@@ -53,11 +61,7 @@ export function createTransport({
           ...(body && { 'Content-Type': 'application/json; charset=utf-8' }),
         },
       });
-      if (url.startsWith(`${apiUrl}/subjects`)) {
-        cancelTimeOut();
-        cancelTimeOut = clock.after(SUBJECTS_TIME_OUT, abort);
-      }
-      return { response, text: await response.text(), took: Math.abs(clock.now() - sentAt) };
+      return { response, text: await response.text() };
     } catch {
       throw unreachable();
     } finally {
@@ -68,27 +72,21 @@ export function createTransport({
 
   return async (method, url, body) => {
     if (signal?.aborted || !url.startsWith(`${origin}/`)) throw unreachable();
-    const wait = Math.min(spentUntil - clock.now(), MINUTE + SECOND);
-    spentUntil = 0;
-    if (wait > 0) throw new CourseError({ kind: 'rate-limited', wait });
+    rateLimit.beforeRequest();
 
-    const { response, text, took } = await exchange(method, url, body);
+    const answeredAt = clock.awaitReply();
+    const { response, text } = await exchange(method, url, body);
     const json = parseJson(text);
     const date = Date.parse(response.headers.get('Date') ?? '');
     // A reply that is not JSON may come from a gateway, whose clock proves nothing.
-    if (json !== undefined && date) clock.observe(date, date + SECOND + took);
-
-    const reset = Number(response.headers.get('RateLimit-Reset')) * SECOND;
-    const untilReset = reset ? reset - (date || clock.now()) + SECOND : MINUTE;
-    const waitForReset = Math.min(Math.max(untilReset, SECOND), MINUTE + SECOND);
-    if (response.status === 429)
-      throw new CourseError({ kind: 'rate-limited', wait: waitForReset });
-    if (response.headers.get('RateLimit-Remaining') === '0')
-      spentUntil = clock.now() + waitForReset;
+    if (json !== undefined && date) answeredAt(date, SECOND);
+    rateLimit.afterReply(response);
 
     if (json === undefined && (response.ok || text.trim())) throw unreachable();
-    if (!response.ok) throw new CourseError(classify(response.status, json));
-    return json;
+    if (response.ok) return json;
+    // The message is stored and shown, and may quote the request.
+    const message = v.is(ErrorBody, json) ? json.error.replaceAll(token, '…') : '';
+    throw new CourseError(classify(response.status, message.slice(0, MAX_MESSAGE_LENGTH)));
   };
 }
 
@@ -102,8 +100,7 @@ function parseJson(text: string): unknown {
 
 const ErrorBody = v.object({ error: v.string() });
 
-function classify(status: number, body: unknown): Failure {
-  const message = v.is(ErrorBody, body) ? body.error.slice(0, MAX_MESSAGE_LENGTH) : '';
+function classify(status: number, message: string): Failure {
   if (status === 401) return { kind: 'unauthorised' };
   if (status === 403) return { kind: /hibernating/i.test(message) ? 'hibernating' : 'forbidden' };
   if (PERMANENT_STATUSES.includes(status)) return { kind: 'refused', message };

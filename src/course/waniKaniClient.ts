@@ -1,6 +1,13 @@
 import type { Jottings } from '../domain/studyMaterial';
 import { HOUR, SECOND } from '../domain/time';
-import type { CollectionName, Collections, CourseApi, Page, PageQuery } from './courseApi';
+import type {
+  CollectionName,
+  Collections,
+  CourseApi,
+  Page,
+  PageQuery,
+  PassOver,
+} from './courseApi';
 import { unreachable } from './courseError';
 import { createTransport, type TransportOptions } from './transport';
 import {
@@ -16,18 +23,30 @@ import { readSubject } from './wire/subjects';
 
 type Reader<Item> = (resource: { object: string }) => Item | null;
 
-const ENDPOINTS: { [C in CollectionName]: { path: string; read: Reader<Collections[C]> } } = {
+interface Endpoint<Item> {
+  path: string;
+  read: Reader<Item>;
+}
+
+/** Most collections are named after the one kind of record that is read from them. */
+const listOf = <Item>(object: string, read: Reader<Item>): Endpoint<Item> => ({
+  path: `${object}s`,
+  read: resource => (resource.object === object ? read(resource) : null),
+});
+
+const ENDPOINTS: { [C in CollectionName]: Endpoint<Collections[C]> } = {
   subjects: { path: 'subjects', read: readSubject },
-  assignments: { path: 'assignments', read: readAssignment },
-  statistics: { path: 'review_statistics', read: readStatistic },
-  materials: { path: 'study_materials', read: readMaterial },
-  progressions: { path: 'level_progressions', read: readProgression },
-  resets: { path: 'resets', read: readReset },
-  srsSystems: { path: 'spaced_repetition_systems', read: readSrsSystem },
+  assignments: listOf('assignment', readAssignment),
+  statistics: listOf('review_statistic', readStatistic),
+  materials: listOf('study_material', readMaterial),
+  progressions: listOf('level_progression', readProgression),
+  resets: listOf('reset', readReset),
+  srsSystems: listOf('spaced_repetition_system', readSrsSystem),
 };
 
-/** How old a time in a reply may be on arrival, which is at most the time-out. */
-const REPLY_AGE = 15 * SECOND;
+const failPage: PassOver = () => {
+  throw unreachable();
+};
 
 export function createWaniKaniClient(options: TransportOptions): CourseApi {
   const { apiUrl, clock } = options;
@@ -37,6 +56,7 @@ export function createWaniKaniClient(options: TransportOptions): CourseApi {
     url: string,
     read: Reader<Item>,
     afterId: number,
+    passOver: PassOver,
   ): Promise<Page<Item>> {
     const reply = readCollection(await request('GET', url));
     const ids = reply.data.map(resource => resource.id);
@@ -44,27 +64,35 @@ export function createWaniKaniClient(options: TransportOptions): CourseApi {
     const nextUrl = reply.pages.next_url;
     // Pages climb by id, so one that does not is a loop.
     if ((nextUrl || ids.length) && lastId <= afterId) throw unreachable();
+    // Taken at its word, a list that has lost its records would empty the cache.
+    if (lastId <= 0 && reply.total_count > 0) throw unreachable();
     return {
       ids,
-      records: readEach(reply.data, read),
+      records: readEach(reply.data, read, passOver),
       total: reply.total_count,
       newestChange: reply.data_updated_at,
-      next: nextUrl ? () => fetchPage(nextUrl, read, lastId) : null,
+      next: nextUrl ? () => fetchPage(nextUrl, read, lastId, passOver) : null,
     };
   }
 
   return {
     learner: async () => readLearner(await request('GET', `${apiUrl}/user`)),
 
-    page(collection, query) {
+    page(collection, query, passOver = failPage) {
       const { path, read } = ENDPOINTS[collection];
-      return fetchPage(`${apiUrl}/${path}${queryString(query)}`, read, query.afterId ?? -1);
+      return fetchPage(
+        `${apiUrl}/${path}${queryString(query)}`,
+        read,
+        query.afterId ?? -1,
+        passOver,
+      );
     },
 
     // A browser may not be allowed to read the Date header, so bodies tell the time too.
     async dueReport() {
+      const answeredAt = clock.awaitReply();
       const report = readDueReport(await request('GET', `${apiUrl}/summary`));
-      clock.observe(report.hour, report.hour + HOUR + REPLY_AGE);
+      answeredAt(report.hour, HOUR);
       return report;
     },
 
@@ -82,10 +110,11 @@ export function createWaniKaniClient(options: TransportOptions): CourseApi {
         incorrect_reading_answers: wrongReading,
         created_at: timestamp(doneAt),
       };
+      const answeredAt = clock.awaitReply();
       const { createdAt, ...updated } = readReview(
         await request('POST', `${apiUrl}/reviews`, { review }),
       );
-      if (doneAt === null) clock.observe(createdAt, createdAt + REPLY_AGE);
+      if (doneAt === null) answeredAt(createdAt, SECOND);
       return updated;
     },
 
@@ -103,17 +132,27 @@ export function createWaniKaniClient(options: TransportOptions): CourseApi {
   };
 }
 
-function* readEach<Item>(resources: { object: string }[], read: Reader<Item>): Iterable<Item> {
+function* readEach<Item>(
+  resources: { id: number; object: string }[],
+  read: Reader<Item>,
+  passOver: PassOver,
+): Iterable<Item> {
   for (const resource of resources) {
-    const item = read(resource);
+    let item = null;
+    try {
+      item = read(resource);
+    } catch {
+      passOver(resource.id);
+    }
     if (item) yield item;
   }
 }
 
-function queryString({ changedAfter, afterId, subjectIds }: PageQuery): string {
+function queryString({ changedAfter, afterId, ids, subjectIds }: PageQuery): string {
   const pairs = Object.entries({
     updated_after: changedAfter,
     page_after_id: afterId,
+    ids: ids?.join(','),
     subject_ids: subjectIds?.join(','),
   }).flatMap(([name, value]) => (value ? `${name}=${encodeURIComponent(value)}` : []));
   return pairs.length ? `?${pairs.join('&')}` : '';

@@ -44,19 +44,34 @@ export function createAccount(
     void syncing.stop();
   });
 
-  async function adopt(token: string, newcomer: Learner) {
-    const holder = store.getState().learner;
+  /** Changes the account with no sync running, and then syncs if someone is signed in. */
+  async function betweenSyncs(change: () => Promise<void>) {
     await syncing.stop();
     try {
-      // The old account's work goes before the new token is stored, so the two never meet.
-      if (holder?.id !== newcomer.id) await forget();
-      await device.secrets.writeToken(token);
-      if (holder?.id !== newcomer.id) await storage.write(saveLearner(newcomer));
-      store.setState({ learner: holder?.id === newcomer.id ? holder : newcomer, connected: true });
+      await change();
     } finally {
-      if (store.getState().connected) syncing.start();
+      if (store.getState().connected) {
+        syncing.start();
+        void syncing.sync();
+      }
     }
-    void syncing.sync();
+  }
+
+  async function adopt(token: string, newcomer: Learner) {
+    if (store.getState().learner?.id === newcomer.id) {
+      await device.secrets.writeToken(token);
+      return store.setState({ connected: true });
+    }
+    // The old account's work goes before the new token is stored, so the two never meet.
+    await forget();
+    await device.secrets.writeToken(token);
+    try {
+      await storage.write(saveLearner(newcomer));
+    } catch (error) {
+      await device.secrets.deleteToken();
+      throw error;
+    }
+    store.setState({ learner: newcomer, connected: true });
   }
 
   async function forget() {
@@ -95,7 +110,7 @@ export function createAccount(
             unsent,
           };
         }
-        await adopt(token, newcomer);
+        await betweenSyncs(() => adopt(token, newcomer));
         return { outcome: 'connected' };
       } catch (error) {
         return { outcome: CONNECT_FAILURES[failureOf(error)?.kind ?? 'device'] };
@@ -103,14 +118,7 @@ export function createAccount(
     },
 
     /** Deletes the token, the cache, the history and any unsent work. Rejects if it cannot. */
-    async signOut(): Promise<void> {
-      await syncing.stop();
-      try {
-        await forget();
-      } finally {
-        if (store.getState().connected) syncing.start();
-      }
-    },
+    signOut: () => betweenSyncs(forget),
   };
 }
 

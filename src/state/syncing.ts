@@ -13,6 +13,7 @@ export type { SyncStatus };
 export function createSyncing({ config, device, storage, clock }: Ground) {
   const store = createStore<SyncStatus>(() => IDLE);
   let syncer: Syncer | null = null;
+  let lastStop = Promise.resolve();
 
   async function openApi(signal: AbortSignal) {
     const token = await device.secrets.readToken();
@@ -20,15 +21,16 @@ export function createSyncing({ config, device, storage, clock }: Ground) {
     return createWaniKaniClient({ apiUrl: config.apiUrl, token, http: device.http, clock, signal });
   }
 
+  /** There is never a second syncer, since both would send the same work. */
   function start() {
-    syncer = createSyncer({ storage, clock, openApi, report: store.setState });
+    syncer ??= createSyncer({ storage, clock, openApi, report: store.setState });
   }
 
-  async function stop() {
-    const stopping = syncer;
+  /** Once this resolves nothing more is written, even if an earlier stop was still under way. */
+  function stop() {
+    lastStop = Promise.all([lastStop, syncer?.stop()]).then(() => store.setState(IDLE));
     syncer = null;
-    await stopping?.stop();
-    store.setState(IDLE);
+    return lastStop;
   }
 
   const sync = async () => syncer?.sync();
@@ -43,11 +45,13 @@ export function createSyncing({ config, device, storage, clock }: Ground) {
     async downloadAgain() {
       if (!syncer) return;
       // A sync under way would write its cursors back.
-      await stop();
+      const stopped = stop();
+      await stopped;
       try {
         await storage.write(forgetCursors(COLLECTION_NAMES));
       } finally {
-        start();
+        // Whoever has stopped syncing since, to change the account, decides whether it starts.
+        if (lastStop === stopped) start();
       }
       await sync();
     },

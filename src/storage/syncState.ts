@@ -7,6 +7,8 @@ export interface Cursor {
   changedAfter: string | null;
   /** Where an interrupted download goes on from, and the cursor that it will end with. */
   partial?: { afterId: number; newestChange: string | null; saved: number };
+  /** Records before the cursor that could not be read, and are still wanted. */
+  unreadable?: number[];
 }
 
 export type SyncState = Partial<Record<CollectionName, Cursor>> & {

@@ -5,6 +5,7 @@ import { forgetCursors, readSyncState, saveSyncState } from '../storage/syncStat
 import { patiently, type SyncContext } from './context';
 import { pullCollection } from './pullCollection';
 import { refreshLearner } from './refreshLearner';
+import { retryUnreadable } from './unreadable';
 
 /** As many ids as fit in an address. Past that, fetching every assignment is simpler. */
 const MAX_DISPUTED = 200;
@@ -28,6 +29,7 @@ export async function pull(context: SyncContext): Promise<void> {
     await storage.write(saveSyncState({ progressionsAsOf: assignmentsAsOf }));
   }
 
+  await retryUnreadable(context);
   await crossCheckDue(context);
   await storage.write(saveSyncState({ lastSyncAt: clock.now(), clockOffset: clock.offset() }));
 }
@@ -57,7 +59,10 @@ async function crossCheckDue(context: SyncContext): Promise<void> {
     await storage.write(forgetCursors(['assignments']));
     await pullCollection(context, 'assignments');
   } else if (subjectIds.length > 0) {
-    const { records } = await patiently(context, () => api.page('assignments', { subjectIds }));
+    // One that cannot be read is dropped with the rest: it is known to be wrong.
+    const { records } = await patiently(context, () =>
+      api.page('assignments', { subjectIds }, () => {}),
+    );
     await storage.write(dropAssignments(subjectIds), saveRecords('assignments', [...records]));
   }
 }

@@ -3,6 +3,7 @@ import { dropAbsent, saveRecords } from '../storage/cache';
 import type { Write } from '../storage/storage';
 import { readSyncState, saveSyncState, type Cursor } from '../storage/syncState';
 import { patiently, type SyncContext } from './context';
+import { notingIn } from './unreadable';
 
 /** Records to a transaction: few enough that an answer never waits long behind one. */
 const SLICE = { subjects: 40, others: 250 };
@@ -25,9 +26,10 @@ export async function pullCollection<C extends CollectionName>(
     : FIRST_SYNC_SLICE;
   const changedAfter = cursor?.changedAfter ?? null;
   let { afterId, saved } = cursor?.partial ?? { afterId: 0, saved: 0 };
+  const unreadable = new Set(cursor?.unreadable);
 
   let page: Page<Collections[C]> = await patiently(context, () =>
-    api.page(collection, { changedAfter, afterId }),
+    api.page(collection, { changedAfter, afterId }, notingIn(unreadable, collection)),
   );
   if (cursor && !cursor.partial && page.ids.length === 0) return changedAfter;
   // Only the first page's timestamp is safe: a later one may cover an edit to a record already passed.
@@ -49,7 +51,7 @@ export async function pullCollection<C extends CollectionName>(
       : { changedAfter: newestChange };
     await storage.write(
       changedAfter === null ? dropAbsent(collection, { afterId, throughId }, ids) : [],
-      saveSyncState({ [collection]: reached }),
+      saveSyncState({ [collection]: { ...reached, unreadable: [...unreadable] } }),
     );
     report({ download: { collection, saved, total: Math.max(total, saved) } });
     if (!nextPage) return newestChange;

@@ -13,6 +13,9 @@ export async function refreshLearner({ api, storage }: SyncContext): Promise<Lea
   if (shallow(known, learner)) return learner;
   // The service may have withheld what lay beyond the old subscription.
   const widened = learner.maxLevelGranted > known.maxLevelGranted;
-  await storage.write(saveLearner(learner), widened ? forgetCursors(['subjects']) : []);
+  await storage.write(
+    saveLearner(learner),
+    widened ? forgetCursors(['subjects', 'assignments', 'statistics', 'materials']) : [],
+  );
   return learner;
 }

@@ -2,6 +2,7 @@ import type { CourseApi } from '../course/courseApi';
 import { failureOf } from '../course/courseError';
 import type { ServiceClock } from '../course/serviceClock';
 import { MINUTE, SECOND } from '../domain/time';
+import { readLearner } from '../storage/account';
 import { hasWorkToSend } from '../storage/outbox';
 import type { Storage } from '../storage/storage';
 import type { SyncContext, SyncProblem, SyncStatus } from './context';
@@ -65,7 +66,10 @@ export function createSyncer({ storage, clock, openApi, report }: Options): Sync
       const again = end === 'paused' || (end === 'vacation' && !retriedAfterVacation);
       retriedAfterVacation ||= end === 'vacation';
       if (again && (await hasWorkToSend(storage))) wanted.push = true;
-      wanted.pull ||= end === 'paused';
+      // What that work unlocks is fetched too.
+      const heldWork =
+        again && wanted.push && (await readLearner(storage))?.vacationStartedAt === null;
+      wanted.pull ||= end === 'paused' || heldWork;
     }
   }
 

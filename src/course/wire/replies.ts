@@ -7,7 +7,13 @@ import { check, instant, integer, optionalInstant } from './schema';
 const CollectionReply = v.object({
   pages: v.object({ next_url: v.nullable(v.string()) }),
   total_count: v.number(),
-  data_updated_at: v.nullable(v.string()),
+  // Kept as text, since it is sent back as the cursor and a `Date` would lose digits.
+  data_updated_at: v.nullable(
+    v.pipe(
+      v.string(),
+      v.check(text => v.is(instant, text)),
+    ),
+  ),
   data: v.array(v.looseObject({ id: v.number(), object: v.string() })),
 });
 

@@ -6,5 +6,6 @@ export const http: Http = (url, request) =>
     ...request,
     cache: request.method === 'GET' ? 'no-store' : 'default',
     credentials: 'omit',
+    redirect: 'error',
     referrerPolicy: 'no-referrer',
   });

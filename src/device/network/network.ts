@@ -5,5 +5,8 @@ export interface HttpRequest {
   signal: AbortSignal;
 }
 
-/** `fetch`, past the platform's own cache: it could serve stale replies and outlive a sign-out. */
+/**
+ * `fetch`, past the platform's own cache: it could serve stale replies and outlive a sign-out.
+ * A redirect rejects.
+ */
 export type Http = (url: string, request: HttpRequest) => Promise<Response>;
