@@ -1,3 +1,4 @@
+import type { Database as Connection } from '@sqlite.org/sqlite-wasm';
 import { openApp, runApp } from '../src/app/openApp';
 import type { Database } from '../src/device/database/database';
 import { wasmDatabase } from '../src/device/database/wasmDatabase';
@@ -39,7 +40,7 @@ export function createWorld({
     exposeHeaders: true,
     ...options,
   });
-  const connection = new (globalThis as any).sqlite3.oo1.DB(':memory:');
+  const connection: Connection = new (globalThis as any).sqlite3.oo1.DB(':memory:');
   const database = wasmDatabase(connection);
   let endProcess = () => {};
 
@@ -69,6 +70,8 @@ export function createWorld({
     intercept: ((_url, _request, answer) => answer()) as Interceptor,
     /** Called before each transaction. Throw to fail it. */
     beforeWrite: (() => {}) as (...args: Parameters<Database['transact']>) => void,
+    /** Called once a transaction is on disk, before the app hears of it. */
+    afterWrite: (() => {}) as (...args: Parameters<Database['transact']>) => void,
     requests: [] as { method: string; url: string; body?: any }[],
     token: null as string | null,
     cachedFiles: new Set<string>(),
@@ -133,7 +136,9 @@ export function createWorld({
         query: whileAlive(database.query) as Database['query'],
         transact: whileAlive(async statements => {
           world.beforeWrite(statements);
-          if (alive) await database.transact(statements);
+          if (!alive) return;
+          await database.transact(statements);
+          world.afterWrite(statements);
         }),
       }),
       secrets: {

@@ -5,6 +5,7 @@ import { createAccount } from '../state/account';
 import type { App } from '../state/app';
 import type { Config } from '../state/ground';
 import { cacheImages } from '../state/images';
+import { releaseLeftovers } from '../state/leftovers';
 import { createMinutes } from '../state/minutes';
 import { createQuiz } from '../state/quiz/quiz';
 import { fetchRecordingsAhead } from '../state/recordingsAhead';
@@ -12,7 +13,7 @@ import { createReminderStatus, keepReminders } from '../state/reminders';
 import { createSettings } from '../state/settings';
 import { createSyncing } from '../state/syncing';
 import { readLearner, readSettings } from '../storage/account';
-import { pruneReceipts, releaseHeld } from '../storage/outbox';
+import { pruneReceipts } from '../storage/outbox';
 import { openStorage } from '../storage/storage';
 import { readSyncState } from '../storage/syncState';
 
@@ -50,9 +51,10 @@ export function runApp(app: App): () => Promise<void> {
   const stopWatching = storage.watch(['synced'], () => quietly(cacheImages(app)));
   const stopFetchingAhead = fetchRecordingsAhead(app);
   const stopReminding = keepReminders(app);
+  const stopReleasing = releaseLeftovers(app);
   if (account.store.getState().connected) {
     syncing.start();
-    const tidied = storage.write(releaseHeld(), pruneReceipts(clock.now() - RECEIPTS_KEPT_FOR));
+    const tidied = storage.write(pruneReceipts(clock.now() - RECEIPTS_KEPT_FOR));
     quietly(tidied.finally(syncing.sync));
   } else {
     // On iOS a token can outlive an uninstall.
@@ -64,6 +66,7 @@ export function runApp(app: App): () => Promise<void> {
     stopWatching();
     stopFetchingAhead();
     stopReminding();
+    stopReleasing();
     return syncing.stop();
   };
 }

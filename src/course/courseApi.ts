@@ -1,12 +1,17 @@
 import type { Learner } from '../domain/learner';
-import type { Assignment, LevelProgression, Reset, ReviewStatistic } from '../domain/progress';
+import type {
+  AssignmentRecord,
+  LevelProgression,
+  Reset,
+  ReviewStatistic,
+} from '../domain/progress';
 import type { SrsSystem } from '../domain/srs';
 import type { Jottings, StudyMaterial } from '../domain/studyMaterial';
 import type { Subject } from '../domain/subject';
 
 export interface Collections {
   subjects: Subject;
-  assignments: Assignment;
+  assignments: AssignmentRecord;
   statistics: ReviewStatistic;
   materials: StudyMaterial;
   progressions: LevelProgression;
@@ -71,10 +76,10 @@ export interface CourseApi {
     passOver?: PassOver,
   ): Promise<Page<Collections[C]>>;
   dueReport(): Promise<DueReport>;
-  startLesson(assignmentId: number, doneAt: number | null): Promise<Assignment>;
+  startLesson(assignmentId: number, doneAt: number | null): Promise<AssignmentRecord>;
   submitReview(
     result: ReviewResult,
-  ): Promise<{ assignment: Assignment; statistic: ReviewStatistic }>;
+  ): Promise<{ assignment: AssignmentRecord; statistic: ReviewStatistic }>;
   createMaterial(subjectId: number, jottings: Partial<Jottings>): Promise<StudyMaterial>;
   updateMaterial(id: number, jottings: Partial<Jottings>): Promise<StudyMaterial>;
 }

@@ -11,6 +11,11 @@ export interface Assignment {
   hidden: boolean;
 }
 
+/** An assignment as the service gives it, with the time of its last change. */
+export interface AssignmentRecord extends Assignment {
+  updatedAt: number;
+}
+
 /** The service's tally of answers for one subject. Each review adds one to both right counts. */
 export interface ReviewStatistic {
   id: number;

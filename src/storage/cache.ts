@@ -38,6 +38,7 @@ const SHELVES: { [C in CollectionName]: Shelf<Collections[C]> } = {
     a.availableAt,
     a.passedAt,
     a.hidden,
+    a.updatedAt,
   ]),
   statistics: table('statistics', 'progress', r => [
     r.subjectId,

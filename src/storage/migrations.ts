@@ -74,6 +74,7 @@ export const MIGRATIONS: string[][] = [
     tally('INSERT', 'NEW', 1),
     tally('DELETE', 'OLD', -1),
   ],
+  [`ALTER TABLE assignments ADD COLUMN updated_at INTEGER`],
 ];
 
 function tally(event: string, row: string, sign: number): string {

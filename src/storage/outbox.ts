@@ -12,15 +12,21 @@ export function enqueue(subjectId: number, work: Work, doneAt: number, held = fa
   };
 }
 
-export const releaseHeld = (): Write => ({
-  sql: `UPDATE outbox SET held = 0 WHERE held`,
+export const releaseHeld = (throughId = Number.MAX_SAFE_INTEGER): Write => ({
+  sql: `UPDATE outbox SET held = 0 WHERE held AND id <= ?`,
+  params: [throughId],
   topics: ['outbox'],
 });
 
-export const withdrawHeld = (): Write => ({
-  sql: `DELETE FROM outbox WHERE held`,
+export const withdrawHeld = (subjectIds: number[]): Write => ({
+  sql: `DELETE FROM outbox WHERE held AND subject_id IN ${each('?')}`,
+  params: [JSON.stringify(subjectIds)],
   topics: ['outbox'],
 });
+
+export function readLastHeldId(storage: Storage): Promise<number | null> {
+  return storage.read(`SELECT max(id) FROM outbox WHERE held`);
+}
 
 export async function countUnsent(storage: Storage): Promise<number> {
   return (await storage.read<number>(`SELECT count(*) FROM outbox`)) ?? 0;

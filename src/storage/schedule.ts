@@ -1,4 +1,4 @@
-import type { Ticket } from '../domain/outbox/work';
+import { SAME_WRITE, type Ticket } from '../domain/outbox/work';
 import type { Candidate } from '../domain/session/plans';
 import type { Misses } from '../domain/session/session';
 import type { SrsSystem } from '../domain/srs';
@@ -18,10 +18,15 @@ type CandidateRow = [
   availableAt: number | null,
   reviews: number,
   misses: Misses | null,
+  updatedAt: number | null,
 ];
 
+// A sync that broke off can leave statistics counting a review that the assignment has yet to show.
+const REVIEWS = `coalesce(r.meaning_right, 0)
+  - coalesce(r.updated_at > a.updated_at + ${SAME_WRITE} AND r.updated_at >= a.available_at, 0)`;
+
 const CANDIDATE = `json_array(s.id, s.type, s.level, s.srs_system_id, a.passed_at, a.id, a.stage,
-  a.unlocked_at, a.available_at, coalesce(r.meaning_right, 0), json(m.misses))`;
+  a.unlocked_at, a.available_at, ${REVIEWS}, json(m.misses), a.updated_at)`;
 
 // Misses follow an item into a later session only while it is still the same review.
 const CANDIDATES = `${ASSIGNED} LEFT JOIN statistics r ON r.subject_id = s.id
@@ -34,6 +39,7 @@ function toCandidate(row: CandidateRow): Candidate {
     unlockedAt: row[7],
     availableAt: row[8],
     reviews: row[9],
+    updatedAt: row[11] ?? undefined,
   };
   return {
     subjectId: row[0],

@@ -27,18 +27,32 @@ export async function conclude(
   return { end: 'settled' };
 }
 
+/** Tells whether a time has gone by since now, as when the device slept between a read and a write. */
+export function lapsesAfter({ clock }: SyncContext, duration: number): () => boolean {
+  // The device's time, since a reply may correct the service's.
+  const deviceTime = () => clock.now() - clock.offset();
+  const from = deviceTime();
+  return () => Math.abs(deviceTime() - from) > duration;
+}
+
 /**
  * Makes an entry's one write. The attempt is on disk before the request leaves, and is taken off
  * only when the service has clearly said no, so a crash or a lost reply always leaves the doubt.
+ * Nothing is sent once what the write was decided on has lapsed.
  */
 export async function attempt(
   context: SyncContext,
   entry: OutboxEntry,
   permission: Permission,
+  hasLapsed: () => boolean,
   write: () => Promise<Delivery>,
-): Promise<Delivery | { end: 'refused'; message: string }> {
+): Promise<Delivery | { end: 'lapsed' } | { end: 'refused'; message: string }> {
   const { storage } = context;
   await storage.write(saveTries({ ...entry, attempts: entry.attempts + 1 }));
+  if (hasLapsed()) {
+    await storage.write(saveTries(entry));
+    return { end: 'lapsed' };
+  }
   try {
     return await write();
   } catch (error) {

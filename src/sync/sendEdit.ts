@@ -1,13 +1,16 @@
 import { MAX_SYNONYMS } from '../domain/answers/synonyms';
 import type { MaterialWork, OutboxEntry } from '../domain/outbox/work';
 import { changesOf, NO_JOTTINGS } from '../domain/studyMaterial';
+import { SECOND } from '../domain/time';
 import { saveRecords } from '../storage/cache';
-import { attempt, conclude, excuse, fetchOne, type Delivery } from './attempt';
+import { attempt, conclude, excuse, fetchOne, lapsesAfter, type Delivery } from './attempt';
 import type { SyncContext } from './context';
 import { refreshLearner } from './refreshLearner';
 
 /** One refusal may only mean that another client made the subject's record first. */
 const MAX_REFUSALS = 3;
+/** A little over a request's time-out. A list any older may lack another client's synonyms. */
+const LIST_HOLDS_FOR = 20 * SECOND;
 
 /** Applies an edit to the service's latest record, since a write replaces its whole synonym list. */
 export async function sendEdit(
@@ -15,11 +18,12 @@ export async function sendEdit(
   entry: OutboxEntry<MaterialWork>,
 ): Promise<Delivery> {
   const { api } = context;
+  const hasLapsed = lapsesAfter(context, LIST_HOLDS_FOR);
   const latest = await fetchOne(context, 'materials', entry.subjectId);
   const cached = saveRecords('materials', latest ? [latest] : []);
   const changes = changesOf(entry.work.edit, latest ?? NO_JOTTINGS);
   if (!changes) {
-    const cause = entry.attempts > 0 ? 'earlier-upload' : 'elsewhere';
+    const cause = entry.attempts > 0 ? 'earlier-upload' : 'unchanged';
     return conclude(context, entry, { status: 'recorded', cause, stage: null }, cached);
   }
   if (entry.work.edit.change === 'add-synonym' && (changes.synonyms?.length ?? 0) > MAX_SYNONYMS) {
@@ -27,7 +31,7 @@ export async function sendEdit(
   }
 
   const permission = latest ? 'study_materials:update' : 'study_materials:create';
-  const sent = await attempt(context, entry, permission, async () => {
+  const sent = await attempt(context, entry, permission, hasLapsed, async () => {
     const material = await (latest
       ? api.updateMaterial(latest.id, changes)
       : api.createMaterial(entry.subjectId, changes));
@@ -38,6 +42,7 @@ export async function sendEdit(
       saveRecords('materials', [material]),
     );
   });
+  if (sent.end === 'lapsed') return sendEdit(context, entry);
   if (sent.end !== 'refused') return sent;
 
   const learner = await refreshLearner(context);

@@ -1,10 +1,16 @@
 import type { RefusalCause } from '../domain/outbox/receipt';
-import type { LessonWork, OutboxEntry, ReviewWork, Ticket } from '../domain/outbox/work';
-import type { Assignment } from '../domain/progress';
-import { SECOND } from '../domain/time';
+import {
+  SAME_WRITE,
+  type LessonWork,
+  type OutboxEntry,
+  type ReviewWork,
+  type Ticket,
+} from '../domain/outbox/work';
+import type { AssignmentRecord } from '../domain/progress';
+import { MINUTE, SECOND } from '../domain/time';
 import { dropAssignments, saveRecords } from '../storage/cache';
 import { readLevel } from '../storage/schedule';
-import { attempt, conclude, excuse, fetchOne, type Delivery } from './attempt';
+import { attempt, conclude, excuse, fetchOne, lapsesAfter, type Delivery } from './attempt';
 import type { SyncContext } from './context';
 import { refreshLearner } from './refreshLearner';
 
@@ -12,6 +18,8 @@ type Entry = OutboxEntry<ReviewWork | LessonWork>;
 
 /** A result this new goes without its time, which a clock slightly fast would put in the future. */
 const FRESH = 5 * SECOND;
+/** Longer than all the reads before a send can take, and far shorter than any wait between reviews. */
+const CHECK_HOLDS_FOR = 5 * MINUTE;
 
 /**
  * Sends a review or a lesson start so that it counts exactly once. Whenever there is any doubt, the
@@ -23,6 +31,7 @@ export async function sendResult(
   overtaken: boolean,
   serviceMessage?: string,
 ): Promise<Delivery> {
+  const hasLapsed = lapsesAfter(context, CHECK_HOLDS_FOR);
   let { availableAt } = entry.work.ticket;
   const misdated = entry.doneAt > context.clock.now() + FRESH;
   if (overtaken || misdated || entry.attempts > 0 || entry.refusals > 0) {
@@ -43,7 +52,10 @@ export async function sendResult(
 
   const permission = entry.work.kind === 'review' ? 'reviews:create' : 'assignments:start';
   const time = timeToSend(entry, availableAt, context.clock.now());
-  const sent = await attempt(context, entry, permission, () => write(context, entry, time));
+  const sent = await attempt(context, entry, permission, hasLapsed, () =>
+    write(context, entry, time),
+  );
+  if (sent.end === 'lapsed') return sendResult(context, entry, true, serviceMessage);
   if (sent.end !== 'refused') return sent;
   return sendResult(context, { ...entry, refusals: entry.refusals + 1 }, true, sent.message);
 }
@@ -85,7 +97,7 @@ async function write(context: SyncContext, entry: Entry, doneAt: number | null):
 async function retireIfMoved(
   context: SyncContext,
   entry: Entry,
-  assignment: Assignment,
+  assignment: AssignmentRecord,
 ): Promise<Delivery | null> {
   const { ticket } = entry.work;
   const saved = saveRecords('assignments', [assignment]);
@@ -103,24 +115,22 @@ async function retireIfMoved(
 async function wasAnswered(
   context: SyncContext,
   ticket: Ticket,
-  assignment: Assignment,
+  assignment: AssignmentRecord,
 ): Promise<boolean> {
   if (assignment.stage !== ticket.stage) return true;
   if (assignment.availableAt === ticket.availableAt) return false;
   // A vacation moves the due time, but so does a review that ends on the stage where it began.
   const statistic = await fetchOne(context, 'statistics', assignment.subjectId);
-  return (
-    !!statistic &&
-    statistic.meaningRight > ticket.reviews &&
-    statistic.updatedAt >= (ticket.availableAt ?? 0)
-  );
+  // The count alone will not do: the ticket's may have lacked the review that led up to it.
+  const earliest = Math.max(ticket.availableAt ?? 0, (ticket.updatedAt ?? 0) + SAME_WRITE);
+  return !!statistic && statistic.meaningRight > ticket.reviews && statistic.updatedAt >= earliest;
 }
 
 /** Finds why the service refused a result that it has not had. Null: worth sending once more. */
 async function explainRefusal(
   context: SyncContext,
   entry: Entry,
-  assignment: Assignment,
+  assignment: AssignmentRecord,
   serviceMessage?: string,
 ): Promise<Delivery | null> {
   const refuse = (cause: RefusalCause, said?: string) =>

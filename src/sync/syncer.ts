@@ -40,7 +40,9 @@ export function createSyncer({ storage, clock, openApi, report }: Options): Sync
   let api: CourseApi | null = null;
   let running: Promise<void> | null = null;
   let retryDelay = FIRST_RETRY;
-  let cancelRetry: (() => void) | null = null;
+  // A new syncer owes a sync, should whatever started it fail before asking for one.
+  let cancelRetry: (() => void) | null = clock.after(FIRST_RETRY, () => void sync());
+  let syncsAskedFor = 0;
 
   async function work(): Promise<void> {
     api ??= await openApi(signal);
@@ -74,17 +76,21 @@ export function createSyncer({ storage, clock, openApi, report }: Options): Sync
   }
 
   async function run(): Promise<void> {
-    let problem: SyncProblem | null = null;
-    let unfinished = true;
-    try {
-      do {
+    let problem: SyncProblem | null;
+    let unfinished: boolean;
+    do {
+      const askedBefore = syncsAskedFor;
+      try {
         await work();
         unfinished = await hasWorkToSend(storage);
-      } while (wanted.push || wanted.pull);
-    } catch (error) {
-      problem = problemOf(error);
-      wanted.push = wanted.pull = false;
-    }
+        problem = null;
+      } catch (error) {
+        problem = problemOf(error);
+        unfinished = true;
+        // A sync asked for meanwhile gets a try of its own: the network may just have come back.
+        wanted.push = wanted.pull = syncsAskedFor > askedBefore && !signal.aborted;
+      }
+    } while (wanted.push || wanted.pull);
     running = null;
     if (signal.aborted) return;
     report({ activity: 'idle', download: null, pausedUntil: null, ...(problem && { problem }) });
@@ -108,6 +114,7 @@ export function createSyncer({ storage, clock, openApi, report }: Options): Sync
     cancelRetry?.();
     cancelRetry = null;
     setAside = nothingSetAside();
+    syncsAskedFor++;
     wanted.pull = true;
     if (!running && !signal.aborted) report({ activity: 'downloading' });
     return upload();

@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import type { Assignment, LevelProgression, Reset, ReviewStatistic } from '../../domain/progress';
+import type {
+  AssignmentRecord,
+  LevelProgression,
+  Reset,
+  ReviewStatistic,
+} from '../../domain/progress';
 import type { SrsSystem } from '../../domain/srs';
 import type { StudyMaterial } from '../../domain/studyMaterial';
 import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time';
@@ -23,8 +28,8 @@ const AssignmentResource = resource('assignment', {
   hidden: v.nullish(v.boolean(), false),
 });
 
-export function readAssignment(json: unknown): Assignment {
-  const { id, data } = check(AssignmentResource, json);
+export function readAssignment(json: unknown): AssignmentRecord {
+  const { id, data, data_updated_at } = check(AssignmentResource, json);
   return {
     id,
     subjectId: data.subject_id,
@@ -34,6 +39,7 @@ export function readAssignment(json: unknown): Assignment {
     availableAt: data.available_at,
     passedAt: data.passed_at,
     hidden: data.hidden,
+    updatedAt: data_updated_at,
   };
 }
 

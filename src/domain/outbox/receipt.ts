@@ -1,4 +1,4 @@
-export type RecordedCause = 'elsewhere' | 'earlier-upload';
+export type RecordedCause = 'elsewhere' | 'earlier-upload' | 'unchanged';
 export type RefusalCause = 'reset' | 'retired' | 'subscription' | 'synonyms-full' | 'unexplained';
 
 /** What became of a piece of work. `stage` is the item's stage on the service afterwards. */
@@ -11,6 +11,7 @@ const EXPLANATIONS: Record<RecordedCause | RefusalCause, string> = {
   elsewhere: 'Already done on the website or in another app.',
   'earlier-upload':
     'The service already had it, from an upload whose reply was lost or from another app.',
+  unchanged: 'The service’s copy was already that way.',
   reset: 'This item’s progress was reset on the website.',
   retired: 'The course has retired this item.',
   subscription: 'This level is beyond what your subscription covers.',

@@ -1,4 +1,8 @@
 import type { MaterialEdit } from '../studyMaterial';
+import { SECOND } from '../time';
+
+/** A review stamps an assignment and its statistics within this time of each other. */
+export const SAME_WRITE = SECOND;
 
 /**
  * An assignment as it stood when the learner was asked. The service has no idempotency key, so
@@ -11,6 +15,8 @@ export interface Ticket {
   availableAt: number | null;
   /** How many reviews of the item the service had counted. */
   reviews: number;
+  /** When the service last changed the assignment. The first version of the app did not keep it. */
+  updatedAt?: number;
 }
 
 export interface ReviewWork {

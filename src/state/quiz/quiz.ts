@@ -10,7 +10,7 @@ import type { Ground } from '../ground';
 import type { Syncing } from '../syncing';
 import type { QuizItem } from './items';
 import { judge, type Feedback } from './judge';
-import { answerWrites, missWrites } from './records';
+import { answerWrites, cutShortWrites, missWrites } from './records';
 import { createStage, type QuizState } from './stage';
 
 /** A longer wait between two answers is a break, not study. */
@@ -43,6 +43,13 @@ export function createQuiz({ storage, clock }: Ground, syncing: Syncing) {
     const writes = answerWrites(session, feedback, clock.now(), timeSpent);
     await stage.commit({ session, feedback }, [...first, ...writes]);
     if (resultsOf(session).length > 0 && !holdsResult(session)) passOn(session);
+  }
+
+  /** Saves a step and shows the card that it leads to. */
+  async function stepTo(session: Session, writes: Write[] = []) {
+    const next = await nextCard(session);
+    await stage.commit(next, [...writes, ...cutShortWrites(session, next.session, clock.now())]);
+    if (!next.item) passOn(next.session);
   }
 
   async function count(session: Session, feedback: Feedback) {
@@ -89,7 +96,9 @@ export function createQuiz({ storage, clock }: Ground, syncing: Syncing) {
       onTurn(turn, async ({ session }) => {
         if (!session.mark) return;
         const next = await nextCard(steps.moveOn(session));
-        if (holdsResult(session)) await stage.commit(next, [releaseHeld()]);
+        const writes = holdsResult(session) ? [releaseHeld()] : [];
+        writes.push(...cutShortWrites(session, next.session, clock.now()));
+        if (writes.length > 0) await stage.commit(next, writes);
         else stage.show(next);
         if (holdsResult(session) || !next.item) passOn(next.session);
       }),
@@ -99,10 +108,7 @@ export function createQuiz({ storage, clock }: Ground, syncing: Syncing) {
         const undone = steps.undo(session);
         if (undone === session || !session.last) return;
         const { subjectId } = session.last.mark;
-        await stage.commit(await nextCard(undone), [
-          forgetLastAnswer(subjectId),
-          ...missWrites(undone, subjectId),
-        ]);
+        await stepTo(undone, [forgetLastAnswer(subjectId), ...missWrites(undone, subjectId)]);
       }),
 
     countAsWrong: (turn: number) =>
@@ -112,7 +118,7 @@ export function createQuiz({ storage, clock }: Ground, syncing: Syncing) {
         await mark(
           missed,
           { ...feedback, verdict: WRONG },
-          withdrawHeld(),
+          withdrawHeld(resultsOf(session).map(result => result.subjectId)),
           forgetLastAnswer(item.subject.id),
         );
       }),
@@ -121,7 +127,7 @@ export function createQuiz({ storage, clock }: Ground, syncing: Syncing) {
       onTurn(turn, async ({ session }) => {
         if (session.mark) return;
         if (remainingCount(session) === 1) return 'last-item';
-        await stage.commit(await nextCard(steps.skip(session)), []);
+        await stepTo(steps.skip(session));
         return 'skipped';
       }),
 

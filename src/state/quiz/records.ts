@@ -1,4 +1,4 @@
-import { resultsOf } from '../../domain/session/results';
+import { lessonResults, resultsOf } from '../../domain/session/results';
 import { openItem, remainingCount, wasMissed, type Session } from '../../domain/session/session';
 import { justFinished } from '../../domain/session/steps';
 import { recordAnswer } from '../../storage/history';
@@ -24,6 +24,13 @@ export function missWrites({ plan, progress }: Session, subjectId: number): Writ
   if (plan.policy.purpose !== 'review') return [];
   const item = openItem(progress, subjectId);
   return [item && wasMissed(item) ? saveOpenMisses(item) : dropOpenMisses(subjectId)];
+}
+
+/** The course can withdraw a lesson quiz's last card, which finishes the batch with no answer. */
+export function cutShortWrites(before: Session, after: Session, at: number): Write[] {
+  const ended = remainingCount(before) > 0 && remainingCount(after) === 0;
+  if (!ended || after.plan.policy.purpose !== 'lesson') return [];
+  return lessonResults(after).map(({ subjectId, work }) => enqueue(subjectId, work, at));
 }
 
 /** The history entry for the answer on screen, and any result that it completes. */
