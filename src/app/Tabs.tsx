@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
 import { ProgressScreen } from '../features/progress/ProgressScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
@@ -22,6 +22,12 @@ const ICONS = {
   Search: 'search',
   Settings: 'settings',
 } as const;
+
+// iOS ignores the tab roles. VoiceOver reads a button in a tab bar as "tab, 1 of 4".
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ list: { accessibilityRole: 'tabbar' }, tab: 'button' } as const)
+    : ({ list: { role: 'tablist' }, tab: 'tab' } as const);
 
 export function Tabs() {
   const { wide } = useLayout();
@@ -49,14 +55,14 @@ function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & { rail:
       {...browserProps({ role: 'navigation' })}
       style={[styles.ground, rail ? styles.rail : styles.bar, edges]}
     >
-      <View role="tablist" style={rail ? styles.column : styles.row}>
+      <View {...ROLES.list} style={rail ? styles.column : styles.row}>
         {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
           const tone = selected ? 'ink' : 'muted';
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={ROLES.tab}
               aria-label={name}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}

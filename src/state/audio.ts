@@ -1,3 +1,4 @@
+import type { Cue } from '../device/audio/audio';
 import { recordingsOf, usualRecordings } from '../domain/recordings';
 import type { Recording, Subject } from '../domain/subject';
 import type { App } from './app';
@@ -15,15 +16,29 @@ export function stopAudio(app: App): void {
 }
 
 /** Plays the recording of the reading that was answered, or with none named, of the usual one. */
-export function playWord(app: App, subject: Subject, reading?: string): Promise<Playback> {
+export function playWord(
+  app: App,
+  subject: Subject,
+  reading?: string,
+  cue?: Cue,
+): Promise<Playback> {
   return playFirstOf(
     app,
     reading === undefined ? usualRecordings(subject) : recordingsOf(subject.recordings, reading),
+    cue,
   );
 }
 
+/** Plays a word that the learner has not asked to hear just now. */
+export const autoplayWord = (app: App, subject: Subject, reading?: string) =>
+  playWord(app, subject, reading, 'automatic');
+
 /** Plays the first of the recordings that can be had. It never rejects. */
-export async function playFirstOf(app: App, recordings: Recording[]): Promise<Playback> {
+export async function playFirstOf(
+  app: App,
+  recordings: Recording[],
+  cue: Cue = 'asked',
+): Promise<Playback> {
   stopAudio(app);
   const request = {};
   latestRequests.set(app, request);
@@ -32,7 +47,7 @@ export async function playFirstOf(app: App, recordings: Recording[]): Promise<Pl
       const location = await app.device.files.recording(url);
       if (latestRequests.get(app) !== request) return 'playing';
       if (location === null) continue;
-      await app.device.audio.play(location);
+      await app.device.audio.play(location, cue);
       return 'playing';
     } catch {
       // Another voice may still play.

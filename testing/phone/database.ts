@@ -67,6 +67,8 @@ export const database = {
   },
 
   native: {
+    /** Android only: tells the library where the app's files are. */
+    init() {},
     open() {
       if (isOpen) throw new Error('Database is already open');
       isOpen = true;

@@ -3,6 +3,7 @@ import { App } from '../../src/app/App';
 import { smallCourse } from '../../stand-in/smallCourse';
 import { createStandIn } from '../../stand-in/standIn';
 import { phone } from './phone';
+import { isIos } from './platform';
 
 export const PATIENTLY = { timeout: 20_000 };
 
@@ -10,7 +11,8 @@ export const see = (text: string | RegExp) => screen.findAllByText(text, {}, PAT
 export const eventually = (expectation: () => unknown) => waitFor(expectation, PATIENTLY);
 
 export async function press(name: string | RegExp, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }, PATIENTLY));
+  const nativeRole = role === 'tab' && isIos() ? 'button' : role;
+  await fireEvent.press(await screen.findByRole(nativeRole, { name }, PATIENTLY));
 }
 
 export async function tapSubject(id: number) {
@@ -93,9 +95,11 @@ export function newJourney() {
       await see(/^Synced /);
     },
 
-    async relaunch() {
+    /** `launcher` is what starts the app again, such as a tap on a reminder. */
+    async relaunch(launcher?: () => void) {
       await screen.unmount();
       phone.relaunch();
+      launcher?.();
       await render(<App config={config} />);
     },
   };

@@ -32,6 +32,10 @@ const fresh = () => ({
   settingsOpened: false,
 });
 
+async function unschedule(ids: string[]) {
+  notifications.scheduled = notifications.scheduled.filter(({ id }) => !ids.includes(id));
+}
+
 /** react-native-notify-kit. */
 export const notifications = {
   ...fresh(),
@@ -93,10 +97,13 @@ export const notifications = {
         .sort((a, b) => a.at - b.at)
         .slice(0, isIos() ? 64 : undefined);
     },
-    async cancelAllNotifications() {
-      notifications.scheduled = [];
+    getTriggerNotificationIds: async () => notifications.scheduled.map(({ id }) => id),
+    async cancelDisplayedNotifications() {
       notifications.tray = [];
     },
+    cancelTriggerNotificationsWithIds: unschedule,
+    // Android's name for it. The app uses it only on what is scheduled.
+    cancelAllNotificationsWithIds: unschedule,
     async getInitialNotification() {
       const taken = initial;
       initial = null;

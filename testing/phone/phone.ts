@@ -10,8 +10,9 @@ import { speech } from './speech';
 export const PLATFORMS = ['ios', 'android'] as const;
 
 /**
- * The simulated phone under every `*.test.tsx` and `*.phone.test.ts`. It is an iPhone unless
- * `launch` says otherwise. With fake timers, leave `setImmediate` real: SQLite's queue runs on it.
+ * The simulated phone under every `*.test.tsx` and `*.phone.test.ts`. It is an iPhone, except in
+ * Jest's `android` project or after `launch` says otherwise.
+ * With fake timers, leave `setImmediate` real: SQLite's queue runs on it.
  */
 export const phone = {
   appState,

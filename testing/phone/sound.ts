@@ -24,10 +24,11 @@ export const sound = {
 
   /** Whether sound comes out beside the learner's music, at the media volume. */
   mixesWithMusic() {
-    // On iOS the flag adds an option that only the recording categories are documented to take.
-    if (isIos()) return session?.category === 'Ambient' && !session.mix;
-    return session === null || (session.category === 'Playback' && session.mix);
+    if (isIos()) return session?.category === 'Ambient' || !!session?.mix;
+    return session?.category === 'Playback' && session.mix;
   },
+
+  mutedBySilentSwitch: () => isIos() && session?.category !== 'Playback',
 
   relaunch() {
     players.clear();

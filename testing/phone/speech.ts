@@ -1,3 +1,6 @@
+import { isIos } from './platform';
+import { sound } from './sound';
+
 const VOICES = ['en-GB', 'ja-JP'];
 
 function requireEngine() {
@@ -31,8 +34,9 @@ export const speech = {
         .filter(language => language.toLowerCase().startsWith(prefix.toLowerCase()))
         .map(language => ({ language, name: language, identifier: language, quality: 'Default' }));
     },
-    async speakWithOptions(text: string, { language, rate }: { language: string; rate: number }) {
+    async speakWithOptions(text: string, { language, rate, silentMode }: any) {
       requireEngine();
+      if (isIos() && silentMode === 'respect') sound.native.setCategory('Ambient', false);
       speech.spoken.push({ text, language, rate });
       speech.queue.push(text);
       return String(speech.spoken.length);

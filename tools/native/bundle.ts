@@ -3,8 +3,8 @@ import { join, relative, resolve } from 'node:path';
 import { ROOT, run, runReactNative, type Platform } from './run';
 
 const STRAY_MODULES = [
-  // Of the project's own files, only the entry and src/ belong.
-  /^(?!index\.js$|app\.json$|src\/|node_modules\/|__prelude__$)/,
+  // Of the project's own files, only the entry, src/ and the manifests that give its name and version belong.
+  /^(?!index\.js$|(app|package)\.json$|src\/|node_modules\/|__prelude__$)/,
   /^src\/.*\.(web|worker|test)\.tsx?$/,
   /^node_modules\/(react-native-web|react-dom|@sqlite\.org|hono|@hono|fast-check)\//,
   // Metro does not tree-shake, so this would bring every icon.

@@ -18,31 +18,39 @@ describe.each(PLATFORMS)('on %s', platform => {
     book = (await device.files.recording(BOOK))!;
   });
 
-  test('the learner’s music goes on', () => {
+  test.each(['asked', 'automatic'] as const)('music goes on under an %s sound', async cue => {
+    await audio.play(tree, cue);
     expect(phone.sound.mixesWithMusic()).toBe(true);
   });
 
+  test('a silent switch mutes only what plays by itself', async () => {
+    await audio.play(tree, 'asked');
+    expect(phone.sound.mutedBySilentSwitch()).toBe(false);
+    await audio.play(tree, 'automatic');
+    expect(phone.sound.mutedBySilentSwitch()).toBe(platform === 'ios');
+  });
+
   test('a recording is released when it ends', async () => {
-    await audio.play(tree);
+    await audio.play(tree, 'asked');
     expect(phone.sound.playing()).toEqual([TREE]);
     phone.sound.finish();
     expect(phone.sound.held()).toBe(0);
   });
 
   test('a recording takes the place of the one playing', async () => {
-    await audio.play(tree);
-    await audio.play(book);
+    await audio.play(tree, 'asked');
+    await audio.play(book, 'asked');
     expect(phone.sound.playing()).toEqual([BOOK]);
   });
 
   test('one that is overtaken or stopped while it loads is released unheard', async () => {
-    await Promise.all([audio.play(tree), audio.play(book), audio.stop()]);
+    await Promise.all([audio.play(tree, 'asked'), audio.play(book, 'asked'), audio.stop()]);
     expect(phone.sound.played).toEqual([]);
     expect(phone.sound.held()).toBe(0);
   });
 
   test('a recording that has gone from the cache is refused', async () => {
     phone.files.purgeCaches();
-    await expect(audio.play(tree)).rejects.toThrow('cannot be played');
+    await expect(audio.play(tree, 'asked')).rejects.toThrow('cannot be played');
   });
 });

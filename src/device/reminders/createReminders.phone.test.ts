@@ -42,11 +42,37 @@ describe.each(PLATFORMS)('on %s', platform => {
 
   test('a plan that fails does not block the next', async () => {
     jest
-      .spyOn(notifications.native, 'cancelAllNotifications')
+      .spyOn(notifications.native, 'cancelDisplayedNotifications')
       .mockRejectedValueOnce(new Error('Busy'));
     await expect(reminders.schedule(inHours(1))).rejects.toThrow('Busy');
     await reminders.schedule(inHours(2));
     expect(notifications.scheduled).toMatchObject(inHours(2));
+  });
+
+  test('an app that is ended while it writes a plan keeps the rest of the old one', async () => {
+    await reminders.schedule(inHours(1, 2, 3));
+    const { createTriggerNotification } = notifications.native;
+    jest
+      .spyOn(notifications.native, 'createTriggerNotification')
+      .mockImplementationOnce(createTriggerNotification)
+      .mockReturnValueOnce(new Promise(() => {}));
+    void reminders.schedule(inHours(1, 2, 4));
+    await settle();
+    expect(notifications.scheduled).toMatchObject(inHours(1, 2, 3));
+  });
+
+  test('a tap on a later plan’s reminder is heard too', async () => {
+    const listener = jest.fn();
+    const stop = reminders.onOpened(listener);
+    await reminders.requestPermission();
+    for (const hour of [1, 2]) {
+      await reminders.schedule(inHours(hour));
+      notifications.deliverUntil(NOW + hour * HOUR);
+      notifications.tap();
+      await settle();
+    }
+    stop();
+    expect(listener).toHaveBeenCalledTimes(2);
   });
 
   test('clearing empties the schedule and the tray', async () => {

@@ -39,30 +39,40 @@ async function permits({ authorizationStatus }: NotificationSettings) {
   return !(await notifee.isChannelBlocked(CHANNEL.id));
 }
 
+/**
+ * Each reminder overwrites the one in its slot, and only then are the rest cancelled. A plan is
+ * written as the learner leaves, so cancelling first would leave none if the app were swiped away.
+ */
 async function replaceAll(reminders: Reminder[]) {
-  // The tray too: what is in it gives a count from the old plan.
-  await notifee.cancelAllNotifications();
+  // What is in the tray gives a count from the old plan.
+  await notifee.cancelDisplayedNotifications();
   await notifee.createChannel(CHANNEL);
+  const stale = new Set(await notifee.getTriggerNotificationIds());
   const inOrder = [...reminders].sort((a, b) => a.at - b.at);
-  for (const reminder of inOrder) {
+  for (const [slot, reminder] of inOrder.entries()) {
     if (reminder.at < Date.now() + LEAST_NOTICE_MS) continue;
+    const id = `reviews-${slot}`;
     const next = inOrder.find(({ at }) => at > reminder.at);
-    await notifee.createTriggerNotification(toNotification(reminder, next), {
+    await notifee.createTriggerNotification(toNotification(id, reminder, next), {
       type: TriggerType.TIMESTAMP,
       timestamp: reminder.at,
       // The default, an exact alarm, needs a special permission.
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     });
+    stale.delete(id);
   }
+  if (stale.size > 0) await notifee.cancelTriggerNotifications([...stale]);
 }
 
 /**
  * Sharing an id would replace a reminder in the schedule as well as in the tray. So on Android
  * each expires when the next is due, and iOS, which has no expiry, stacks them newest first.
  */
-function toNotification({ at, title, body }: Reminder, next: Reminder | undefined): Notification {
+function toNotification(id: string, { at, title, body }: Reminder, next?: Reminder): Notification {
   return {
-    id: `reviews-${at}`,
+    id,
+    // Slots are reused, so this is what tells one reminder's tap from another's.
+    data: { at: String(at) },
     title,
     body,
     android: {

@@ -7,11 +7,11 @@ import type { Reminders } from './reminders';
  */
 export function reminderTaps(): Reminders['onOpened'] {
   const listeners = new Set<() => void>();
-  const heard = new Set<string | undefined>();
+  const heard = new Set<unknown>();
 
   function hear(notification: Notification | undefined) {
-    if (!notification || heard.has(notification.id)) return;
-    heard.add(notification.id);
+    if (!notification || heard.has(notification.data?.at)) return;
+    heard.add(notification.data?.at);
     listeners.forEach(listener => listener());
   }
 

@@ -12,7 +12,7 @@ export interface Reminders {
   /** Asks the learner, if the system still allows asking. */
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
-  /** Replaces all that is scheduled. Each one, as it fires, replaces the last in the tray. */
+  /** Replaces all that is scheduled. On Android each, as it fires, replaces the last in the tray. */
   schedule(reminders: Reminder[]): Promise<void>;
   /** Cancels what is scheduled and empties the tray. */
   clear(): Promise<void>;

@@ -10,6 +10,12 @@ test.each([
   expect(phone.speech.spoken).toEqual([{ text: '木です。', language: 'ja-JP', rate }]);
 });
 
+test('on iOS a sentence is heard over music, and with the silent switch on', async () => {
+  await phone.launch('ios').speech.speak('木です。', 1);
+  expect(phone.sound.mixesWithMusic()).toBe(true);
+  expect(phone.sound.mutedBySilentSwitch()).toBe(false);
+});
+
 test('a sentence takes the place of the last, however quickly it follows', async () => {
   const { speech } = phone.launch('ios');
   await speech.speak('一', 1);

@@ -1,5 +1,6 @@
 import Synthesiser from '@mhpdev/react-native-speech';
 import { Platform } from 'react-native';
+import { mixWithMusic } from '../audio/mixWithMusic';
 import type { Speech } from './speech';
 
 const IOS = {
@@ -30,6 +31,7 @@ export function createSpeech(): Speech {
     async speak(text, rate) {
       const stopped = stop();
       const ownTurn = turn;
+      mixWithMusic('asked');
       // Without a Japanese voice, Android would read the text in another language.
       const voices = await Synthesiser.getAvailableVoices('ja').catch(() => []);
       await stopped;
@@ -39,7 +41,8 @@ export function createSpeech(): Speech {
         await Synthesiser.speak(text, {
           language: 'ja-JP',
           rate: rate * normalRate,
-          silentMode: 'respect',
+          // The one mode that leaves the audio session as it is.
+          silentMode: 'obey',
         });
       }
       return 'speaking';

@@ -16,8 +16,8 @@ const totals = (...args: Parameters<typeof planned>) =>
 
 test('each reminder counts all that is due when it fires', () => {
   expect(planned({ arrivals: arriving([10, 20], [9, 25], [9, 5]) })).toEqual([
-    { at: hours(9), title: '30 reviews are due', body: 'Tap to start.' },
-    { at: hours(10), title: '50 reviews are due', body: 'Tap to start.' },
+    { at: hours(9), title: '30 reviews are due', body: 'Tap to review.' },
+    { at: hours(10), title: '50 reviews are due', body: 'Tap to review.' },
   ]);
   expect(planned({ arrivals: arriving([9, 1]) })[0].title).toBe('1 review is due');
 });
@@ -62,6 +62,14 @@ describe('quiet hours', () => {
       [hours(31), 10],
       [hours(32), 15],
     ]);
+  });
+
+  test('still announce what has arrived when the plan is redone inside them', () => {
+    const replanned = (hour: number) =>
+      totals({ arrivals: arriving([hour, 2]), quietHours: night }, hours(25));
+    expect(replanned(23)).toEqual([[hours(31), 2]]);
+    expect(replanned(21)).toEqual([]);
+    expect(replanned(3)).toEqual([]);
   });
 
   test('may lie within one day, and hold nothing back when they begin as they end', () => {

@@ -1,5 +1,5 @@
 import { timeOfDay, type Zone } from '../forecast/zone';
-import { HOUR, MINUTE } from '../time';
+import { DAY, HOUR, MINUTE } from '../time';
 
 /** iOS keeps only 64 scheduled notifications for an app. */
 const MOST_REMINDERS = 50;
@@ -58,7 +58,7 @@ function runningTotal(arrivals: Arrival[]): (instant: number) => number {
 
 function wording(due: number, deciding: number) {
   const title = due === 1 ? '1 review is due' : `${due} reviews are due`;
-  if (deciding === 0) return { title, body: 'Tap to start.' };
+  if (deciding === 0) return { title, body: 'Tap to review.' };
   const decide = deciding === 1 ? 'decides' : 'decide';
   return {
     title,
@@ -76,13 +76,18 @@ export function planReminders(
   const deciding = request.onlyFor?.map(({ at, subjectIds }) => ({ at, count: subjectIds.length }));
   const dueBy = runningTotal(request.arrivals);
   const decidingBy = runningTotal(deciding ?? []);
-  const occasions = (deciding ?? request.arrivals).filter(({ at, count }) => at > now && count > 0);
+  // What arrived earlier in the present quiet hours has yet to be announced.
+  const since = now - DAY;
+  const occasions = (deciding ?? request.arrivals).filter(
+    ({ at, count }) => at > since && count > 0,
+  );
 
   const plan: PlannedReminder[] = [];
-  let at = now;
+  let at = since;
   for (const occasion of occasions.sort((a, b) => a.at - b.at)) {
     if (occasion.at <= at) continue;
     at = firstAllowed(occasion.at, request.quietHours, zone);
+    if (at <= now) continue;
     const due = dueBy(at);
     if (due >= Math.max(1, request.minimum)) plan.push({ at, ...wording(due, decidingBy(at)) });
     if (plan.length === MOST_REMINDERS) break;

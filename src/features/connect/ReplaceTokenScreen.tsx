@@ -1,4 +1,8 @@
+import { useState } from 'react';
 import { useNavigator } from '../../study/routes';
+import { useBackButton } from '../../study/useBackButton';
+import { askToDiscard } from '../../ui/askToDiscard';
+import { Dialog } from '../../ui/Dialog';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
@@ -7,6 +11,9 @@ import { TokenForm } from './TokenForm';
 export function ReplaceTokenScreen() {
   const navigator = useNavigator();
   const toast = useToast();
+  const [typed, setTyped] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+  useBackButton(typed ? () => setLeaving(true) : undefined);
 
   function finish() {
     toast('Token replaced');
@@ -17,7 +24,8 @@ export function ReplaceTokenScreen() {
   return (
     <Screen title="Replace token" onBack={navigator.goBack}>
       <Text tone="muted">A new token for the same account keeps your unsent work and history.</Text>
-      <TokenForm onConnected={finish} />
+      <TokenForm onConnected={finish} onType={text => setTyped(text.trim() !== '')} />
+      {leaving && <Dialog {...askToDiscard(navigator.goBack, () => setLeaving(false))} />}
     </Screen>
   );
 }

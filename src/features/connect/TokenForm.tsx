@@ -11,7 +11,12 @@ import { TokenHelp } from './TokenHelp';
 import { useConnect } from './useConnect';
 import { describeHandover, FAILURES } from './wording';
 
-export function TokenForm({ onConnected }: { onConnected?: () => void }) {
+interface Props {
+  onConnected?: () => void;
+  onType?: (text: string) => void;
+}
+
+export function TokenForm({ onConnected, onType }: Props) {
   const { sampleToken } = useApp().config;
   const [text, setText] = useState('');
   const { attempt, connect, dismiss } = useConnect(onConnected);
@@ -55,6 +60,7 @@ export function TokenForm({ onConnected }: { onConnected?: () => void }) {
             error={typedFailure?.message}
             onChangeText={typed => {
               setText(typed);
+              onType?.(typed);
               dismiss();
             }}
             onSubmitEditing={() => connect(text)}

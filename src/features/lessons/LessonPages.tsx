@@ -8,6 +8,7 @@ import { LessonSections } from '../../study/item/ItemSections';
 import { SubjectBanner } from '../../study/item/SubjectBanner';
 import { useLooseKeys } from '../../study/quiz/useLooseKeys';
 import { useNavigator } from '../../study/routes';
+import { useBackButton } from '../../study/useBackButton';
 import { useOpenQuiz } from '../../study/useOpenQuiz';
 import { announce } from '../../ui/announce';
 import { Banner } from '../../ui/Banner';
@@ -46,6 +47,7 @@ export function LessonPages({ pages, batch }: { pages: Item[]; batch: Batch }) {
     announce(subjectLabel(subject, subject.primaryMeaning));
   }
   useAutoplay(page?.subject);
+  useBackButton(index > 0 ? () => turnTo(index - 1) : undefined);
   useLooseKeys(key => {
     const step = KEY_STEPS[key];
     if (step) turnTo(index + step);

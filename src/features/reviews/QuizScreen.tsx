@@ -5,6 +5,7 @@ import { stopAudio } from '../../state/audio';
 import { useApp, useQuiz } from '../../state/useApp';
 import { QuizView } from '../../study/quiz/QuizView';
 import { useNavigator } from '../../study/routes';
+import { PracticeGuard } from './PracticeGuard';
 
 /** Shows the session that was running when it opened, and leads on when that is over. */
 export function QuizScreen() {
@@ -46,12 +47,15 @@ export function QuizScreen() {
 
   if (!session || !prompt || !item) return null;
   return (
-    <QuizView
-      {...state}
-      session={session}
-      prompt={prompt}
-      subject={item.subject}
-      onLeave={navigator.goBack}
-    />
+    <>
+      <QuizView
+        {...state}
+        session={session}
+        prompt={prompt}
+        subject={item.subject}
+        onLeave={navigator.goBack}
+      />
+      <PracticeGuard session={session} onLeave={navigator.goBack} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useRef, useState, type ComponentProps } from 'react';
 import type { Problem } from '../../state/jottings';
+import { askToDiscard } from '../../ui/askToDiscard';
 import { Dialog } from '../../ui/Dialog';
 import { TextField } from '../../ui/TextField';
 
@@ -36,12 +37,7 @@ export function TextDialog({ title, initialText, field, save, onClose }: Props) 
 
   // One dialog with two faces, since iOS cannot show a modal while another is closing.
   return leaving ? (
-    <Dialog
-      title="Discard what you typed?"
-      actions={[{ label: 'Discard', variant: 'destructive', onPress: onClose }]}
-      closeLabel="Keep editing"
-      onClose={() => setLeaving(false)}
-    />
+    <Dialog {...askToDiscard(onClose, () => setLeaving(false))} />
   ) : (
     <Dialog
       title={title}

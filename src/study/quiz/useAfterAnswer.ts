@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Question } from '../../domain/question';
 import type { Subject } from '../../domain/subject';
-import { playWord } from '../../state/audio';
+import { autoplayWord } from '../../state/audio';
 import type { Feedback } from '../../state/quiz/judge';
 import { useApp } from '../../state/useApp';
 
@@ -26,7 +26,7 @@ export function useAfterAnswer(
     const isReading = question === 'reading' || question === 'reverse';
     const mayPlay = isReading || (question === 'meaning' && subject.type === 'kana_vocabulary');
     if (!isRight || !mayPlay || !app.settings.store.getState().autoplayVocab) return;
-    const result = await playWord(app, subject, (isReading && verdict.matched) || undefined);
+    const result = await autoplayWord(app, subject, (isReading && verdict.matched) || undefined);
     if (result === 'unavailable') setSilentTurn(turn);
   });
   useEffect(() => void play(), [feedback]);

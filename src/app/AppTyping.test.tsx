@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { eventually, newJourney, press, see } from '../../testing/phone/journey';
+import { isIos } from '../../testing/phone/platform';
+
+const RADICALS = [1, 2, 3];
+const WORD = 9;
+
+async function reviewing(due: number[], setting?: RegExp) {
+  const { account, connect, quiz } = newJourney();
+  account.arrange({ due, clearOthers: true });
+  await connect();
+  if (setting) {
+    await press('Settings', 'tab');
+    await press(setting, 'switch');
+    await press('Dashboard', 'tab');
+  }
+  await press('Start reviews');
+  if ((await quiz.prompt()).question === 'meaning' && due.includes(WORD)) {
+    await quiz.answer();
+    await quiz.next();
+  }
+  return quiz;
+}
+
+test('the keyboard is one that never composes, and one that sends whole words doubles nothing', async () => {
+  const quiz = await reviewing([WORD]);
+  expect(quiz.field()).toHaveProp('keyboardType', isIos() ? 'ascii-capable' : 'visible-password');
+  for (const sent of ['i', 'ik', 'ikk', 'ikki', 'ikkin', 'ikkini'])
+    await fireEvent.changeText(quiz.field(), sent);
+  expect(quiz.field()).toHaveDisplayValue('いっきに');
+});
+
+test('romaji typed inside a word becomes kana there', async () => {
+  const quiz = await reviewing([WORD]);
+  for (const sent of ['かな', 'かtな', 'かtaな']) await fireEvent.changeText(quiz.field(), sent);
+  expect(quiz.field()).toHaveDisplayValue('かたな');
+});
+
+test('with the Japanese-keyboard option, text is never rewritten under a composition', async () => {
+  const quiz = await reviewing([WORD], /^Japanese keyboard/);
+  expect(quiz.field()).toHaveProp('keyboardType', 'default');
+  await quiz.type('ikkini');
+  expect(quiz.field()).toHaveDisplayValue('ikkini');
+});
+
+test('Enter marks the field’s own text, even when that is a key ahead of the app', async () => {
+  const quiz = await reviewing(RADICALS);
+  const { right } = await quiz.prompt();
+  await fireEvent(quiz.field(), 'submitEditing', { nativeEvent: { text: right } });
+  await screen.findByLabelText('Correct');
+});
+
+test('after a miss, Enter moves on in the same field, which a submit never blurs', async () => {
+  const quiz = await reviewing(RADICALS);
+  const field = quiz.field();
+  const missed = await quiz.answer('quizzical');
+  await quiz.next();
+  expect((await quiz.prompt()).id).not.toBe(missed.id);
+  expect(quiz.field() === field).toBe(true);
+  expect(field).toHaveProp('submitBehavior', 'submit');
+  expect(field).toHaveDisplayValue('');
+});
+
+test('a shortcut acts only in an empty field, and letters always type', async () => {
+  const quiz = await reviewing(RADICALS);
+  await quiz.type('>');
+  await see('Skipped');
+  await eventually(() => expect(quiz.field()).toHaveDisplayValue(''));
+  await quiz.type('usdw?>');
+  expect(quiz.field()).toHaveDisplayValue('usdw?>');
+});
