@@ -80,3 +80,29 @@ test('an image-only radical is shown offline, though its host allows no reading'
     ).toBeGreaterThan(0);
   }
 });
+
+test('a screen that throws offers a way back, and another try', async ({ page, account }) => {
+  await connect(page, account);
+  await expect(shown(page, /^Synced /)).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  // The list of uploads is the one read that asks for unsent work in this way.
+  await page.evaluate(() => {
+    const { postMessage } = MessagePort.prototype;
+    MessagePort.prototype.postMessage = function (this: MessagePort, ...args: any) {
+      if (JSON.stringify(args[0]).includes('NULL AS outcome')) throw new Error('Read failed');
+      postMessage.apply(this, args);
+    };
+    (window as any).mend = () => (MessagePort.prototype.postMessage = postMessage);
+  });
+  const broken = shown(page, 'This screen couldn’t be shown');
+
+  await button(page, /^Sync status/).click();
+  await expect(broken).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /^Sync status/).click();
+  await expect(broken).toBeVisible();
+
+  await page.evaluate(() => (window as any).mend());
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Sync now')).toBeVisible();
+});
