@@ -135,7 +135,7 @@ test('downloading everything again mends wrong records, and keeps unsent work an
   world.connection.exec(`UPDATE subjects SET meaning = 'Wrong' WHERE id = 3;
     DELETE FROM subject_cores WHERE id = 4;
     UPDATE assignments SET stage = 9 WHERE subject_id = 3;
-    INSERT INTO assignments VALUES (40, 7, 9, 1, 1, NULL, 1, 0);
+    INSERT INTO assignments (subject_id, id, stage, hidden) VALUES (40, 7, 9, 0);
     INSERT INTO materials VALUES (5, 7, '["phantom"]', '', '')`);
   await world.app.syncing.downloadAgain();
   await expectCacheToBeCurrent(world);
