@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { browserProps } from './browserProps';
 import { Button, type Action, type ButtonVariant } from './Button';
@@ -19,6 +19,8 @@ interface Props {
   /** Called by the last button, Escape and Android's back button. */
   onClose: () => void;
   closeLabel?: string;
+  /** It holds a text field. */
+  typing?: boolean;
   children?: ReactNode;
 }
 
@@ -28,6 +30,8 @@ export function Dialog(props: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const margins = { paddingTop: top + space.lg, paddingBottom: bottom + space.lg };
+  // Android reports the keyboard from the app's window, and a dialog has a window of its own.
+  const aboveKeyboard = props.typing && Platform.OS === 'android';
   return (
     <Modal
       {...browserProps({ 'aria-label': title })}
@@ -42,7 +46,7 @@ export function Dialog(props: Props) {
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <KeyboardSafe>
         <ScrollView
-          contentContainerStyle={[styles.centre, margins]}
+          contentContainerStyle={[styles.centre, aboveKeyboard && styles.top, margins]}
           keyboardShouldPersistTaps="handled"
         >
           <Stack gap="lg" style={styles.dialog} onAccessibilityEscape={onClose}>
@@ -78,6 +82,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: space.lg,
   },
+  top: { justifyContent: 'flex-start' },
   dialog: {
     width: '100%',
     maxWidth: 420,

@@ -40,6 +40,7 @@ export function TextDialog({ title, initialText, field, save, onClose }: Props) 
     <Dialog {...askToDiscard(onClose, () => setLeaving(false))} />
   ) : (
     <Dialog
+      typing
       title={title}
       actions={[{ label: 'Save', onPress: () => void submit() }]}
       onClose={close}
