@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -36,16 +37,9 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function Button({ maxFontSizeMultiplier, ...props }: Props) {
-  const { label, variant = 'primary', icon, tone = TONES[variant], busy, grow, ...rest } = props;
-  const styles = useStyles();
+  const { label, variant = 'primary', tone = TONES[variant] } = props;
   return (
-    <Touchable
-      aria-label={label}
-      {...rest}
-      {...busyProps(busy)}
-      style={[styles.button, styles[variant], grow && styles.grow, rest.style]}
-    >
-      <Mark icon={icon} tone={tone} size={18} busy={busy} />
+    <Frame {...props} variant={variant} tone={tone} iconSize={18}>
       <Text
         variant="label"
         tone={tone}
@@ -54,36 +48,54 @@ export function Button({ maxFontSizeMultiplier, ...props }: Props) {
       >
         {label}
       </Text>
-    </Touchable>
+    </Frame>
   );
 }
 
 /** The label is read out, not shown. */
 export function IconButton(props: Props & { icon: IconName }) {
-  const { label, variant = 'quiet', icon, tone = TONES[variant], busy, grow, ...rest } = props;
+  const { variant = 'quiet', tone = TONES[variant], style } = props;
   const styles = useStyles();
+  const iconSize = variant === 'quiet' ? 22 : 20;
+  return <Frame {...props} {...{ variant, tone, iconSize }} style={[styles.square, style]} />;
+}
+
+interface FrameProps extends Props {
+  variant: ButtonVariant;
+  tone: Tone;
+  iconSize: number;
+  children?: ReactNode;
+}
+
+function Frame({
+  label,
+  variant,
+  icon,
+  tone,
+  iconSize,
+  busy,
+  grow,
+  children,
+  ...rest
+}: FrameProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
       {...rest}
-      {...busyProps(busy)}
-      style={[styles.button, styles[variant], styles.square, grow && styles.grow, rest.style]}
+      // Not `disabled`, which would drop the keyboard's focus in a browser.
+      {...(busy && { 'aria-busy': true, onPress: undefined })}
+      style={[styles.button, styles[variant], grow && styles.grow, rest.style]}
     >
-      <Mark icon={icon} tone={tone} size={variant === 'quiet' ? 22 : 20} busy={busy} />
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} size={iconSize} />
+      )}
+      {children}
     </Touchable>
   );
-}
-
-// Not `disabled`, which would drop the keyboard's focus in a browser.
-function busyProps(busy?: boolean) {
-  return busy ? { 'aria-busy': true, onPress: undefined } : undefined;
-}
-
-function Mark(props: { icon?: IconName; tone: Tone; size: number; busy?: boolean }) {
-  const { icon, tone, size, busy } = props;
-  const { colors } = useTheme();
-  if (busy) return <ActivityIndicator aria-hidden color={colors[tone]} />;
-  return icon ? <Icon name={icon} tone={tone} size={size} /> : null;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
