@@ -26,6 +26,7 @@ import { useApp } from '../state/useApp';
 import type { Routes } from '../study/routes';
 import { useTheme } from '../ui/theme';
 import { useReducedMotion } from '../ui/useReducedMotion';
+import { followHistory } from './followHistory';
 import { ScreenBoundary } from './ScreenBoundary';
 import { Tabs } from './Tabs';
 
@@ -52,6 +53,8 @@ export function Navigation() {
         navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
     });
   }, [ready, connected, device, quiz, navigation]);
+
+  useEffect(() => (ready ? followHistory(navigation) : undefined), [ready, navigation]);
 
   return (
     <NavigationContainer
