@@ -8,7 +8,7 @@ import { notingIn } from './unreadable';
 /** Records to a transaction: few enough that an answer never waits long behind one. */
 const SLICE = { subjects: 40, others: 250 };
 /** No session runs during the first sync, and every transaction rewrites the same index pages. */
-const FIRST_SYNC_SLICE = 500;
+const FIRST_SYNC_SLICE = 1000;
 
 /**
  * Brings one collection up to date, and gives its new cursor. Each page is saved with the place to

@@ -4,8 +4,13 @@ import { emptyFileCaches } from '../files/fileCaches.web';
 import type { Database } from './database';
 import { wasmDatabase } from './wasmDatabase';
 
-// Exclusive locking lets a write-ahead log work without shared memory. A commit is then one flush.
-const PRAGMAS = 'PRAGMA locking_mode=EXCLUSIVE; PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL';
+const PRAGMAS = `
+  -- Each page is a call into the browser's storage, which costs far more than its bytes do.
+  PRAGMA page_size = 32768;
+  -- Exclusive locking lets a write-ahead log work without shared memory. A commit is then one flush.
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL`;
 
 // The worker of a page that has just closed can hold the files for a moment longer.
 const RELEASE_WAIT_MS = 5000;

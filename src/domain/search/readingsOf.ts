@@ -1,4 +1,3 @@
-import { toHiragana } from 'wanakana';
 import { foldText, readingKey } from '../answers/keys';
 
 const LONG_VOWELS: Record<string, string> = { ā: 'aa', ī: 'ii', ū: 'uu', ē: 'ei', ō: 'ou' };
@@ -16,14 +15,13 @@ export function readingsOf(query: string): { whole: string[]; begun: string[] } 
       .toLowerCase()
       .replace(/[āīūēō]/g, vowel => LONG_VOWELS[vowel] ?? vowel),
   );
-  const spell = (text: string) =>
-    [
-      ...new Set([
-        readingKey(text),
-        toHiragana(text.replace(/ /g, ''), { convertLongVowelMark: false }),
-      ]),
-    ].filter(kana => KANA.test(kana));
   const whole = spell(romaji);
   const begun = romaji.replace(UNFINISHED_SYLLABLE, '');
   return { whole, begun: begun === romaji ? whole : [...whole, ...spell(begun)] };
+}
+
+// Both ways go through one conversion: wanakana rebuilds its tables whenever its options change.
+function spell(romaji: string): string[] {
+  const asInABook = romaji.replace(/ /g, '').replace(/nn(?=[aiueoy])/g, "n'n");
+  return [...new Set([romaji, asInABook])].map(readingKey).filter(kana => KANA.test(kana));
 }
