@@ -1,6 +1,6 @@
 import { svgPathProperties } from 'svg-path-properties';
 import { readKanjiVg } from '../../tools/data/kanjivg';
-import { loadStrokes } from './strokes';
+import { loadDrawable, loadStrokes } from './strokes';
 
 const published = readKanjiVg();
 
@@ -11,6 +11,10 @@ test('has every character of KanjiVG, with its number of strokes', async () => {
     if ((await loadStrokes(character))?.length !== paths.length) differing.push(character);
   }
   expect(differing).toEqual([]);
+});
+
+test('lists just those characters as drawable', async () => {
+  expect(await loadDrawable()).toEqual(new Set(published.keys()));
 });
 
 test('draws each stroke where KanjiVG does, whichever commands its path used', async () => {

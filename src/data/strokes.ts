@@ -11,7 +11,7 @@ export async function loadStrokes(character: string): Promise<string[] | null> {
   return packed === null ? null : unpackStrokes(packed);
 }
 
-/** Far quicker than loading them, and rejects alike. */
-export async function hasStrokes(character: string): Promise<boolean> {
-  return (await lookUp(shards, strokesKey(character))) !== null;
+/** Every character that has strokes, without loading any. Rejects alike. */
+export async function loadDrawable(): Promise<Set<string>> {
+  return new Set((await import('./generated/strokes/characters')).characters);
 }

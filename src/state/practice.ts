@@ -1,4 +1,4 @@
-import { hasStrokes } from '../data/strokes';
+import { loadDrawable } from '../data/strokes';
 import {
   firstOf,
   inTurn,
@@ -52,10 +52,8 @@ export const waysQuery: Query<Record<Way, number>, [set: PracticeSet, includeDue
 async function suited(items: PracticeItem[], way: Way): Promise<PracticeItem[]> {
   const fitting = items.filter(item => suits(item, way));
   if (way !== 'writing') return fitting;
-  const known = await Promise.all(
-    fitting.map(({ characters }) => hasStrokes(characters ?? '').catch(() => false)),
-  );
-  return fitting.filter((_, index) => known[index]);
+  const drawable = await loadDrawable().catch(() => null);
+  return fitting.filter(({ characters }) => drawable?.has(characters ?? ''));
 }
 
 /** `unheard` is how many words the session is short of, for want of their recordings. */

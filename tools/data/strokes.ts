@@ -32,9 +32,13 @@ function relativeSteps(path: string): number[] {
   });
 }
 
+const kanjiVg = readKanjiVg();
 const table = new Map<string, string>();
-for (const [character, paths] of readKanjiVg()) {
+for (const [character, paths] of kanjiVg) {
   table.set(strokesKey(character), packStrokes(paths.map(relativeSteps)));
 }
 console.log(`${table.size} characters`);
-writeGenerated('strokes', NOTICE, shardModules('strokes', table, SHARD_COUNT));
+writeGenerated('strokes', NOTICE, {
+  ...shardModules('strokes', table, SHARD_COUNT),
+  characters: `export const characters: string = ${JSON.stringify([...kanjiVg.keys()].sort().join(''))};`,
+});

@@ -10,6 +10,8 @@ const PRAGMAS = `
   -- Exclusive locking lets a write-ahead log work without shared memory. A commit is then one flush.
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
+  -- 8 MB. A closed tab leaves its log behind, and the next start reads all of it.
+  PRAGMA wal_autocheckpoint = 256;
   PRAGMA synchronous = FULL`;
 
 // The worker of a page that has just closed can hold the files for a moment longer.
