@@ -78,6 +78,21 @@ describe.each([true, false])('a reset whose changes are listed: %s', reported =>
     expect(await resumableQuery.load(world.app, 'review')).toBe(0);
   });
 
+  test('made during a sync, which fetches its new lessons first, keeps them', async () => {
+    const world = await worldWithDue(EACH_LEVEL);
+    world.intercept = (url, _request, answer) => {
+      if (url.includes('subjects') && !world.account.resets().length)
+        world.account.reset(2, { reported });
+      return answer();
+    };
+    await world.sync();
+    await world.sync();
+    expect(await readLessons(world.app.storage)).toContainEqual(
+      expect.objectContaining({ subjectId: LEVEL_2 }),
+    );
+    await expectCacheToBeCurrent(world);
+  });
+
   test('is finished by the next sync if the network goes halfway', async () => {
     const world = await worldWithDue(EACH_LEVEL);
     world.account.reset(2, { reported });
