@@ -105,3 +105,19 @@ test.describe('with 30 kanji on a level', () => {
     await expect(page.getByRole('button', { name: 'Start reviews' })).toBeHidden();
   });
 });
+
+test('a pull stops spinning when the rate limit holds it up', async ({
+  page,
+  account,
+  network,
+}) => {
+  await connect(page, account);
+  await expect(page.getByText(/^Synced /)).toBeVisible();
+  network.intercept((_, answer) => {
+    account.spendRateLimit();
+    return answer();
+  });
+  await pullDown(page.getByRole('heading', { name: /lessons$/ }));
+  await expect(page.getByText('Syncing, at the pace that the service allows…')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Refreshing' })).toBeHidden();
+});

@@ -28,12 +28,16 @@ export function DashboardScreen() {
   const figures = useQuery(dashboardQuery);
   // The system's spinner is for a pull alone: a sync that starts by itself must move nothing.
   const [pulled, setPulled] = useState(false);
+  // A backlog can wait on the rate limit for a quarter of an hour, which is too long to spin.
+  const paused = useSyncStatus('pausedUntil') !== null;
+  if (pulled && paused) setPulled(false);
 
   function refresh() {
     setPulled(true);
     void syncing.sync().then(() => setPulled(false));
   }
 
+  const busyWords = paused ? 'Syncing, at the pace that the service allows…' : 'Syncing…';
   const synced = figures
     ? `Synced ${formatAgo(figures.lastSyncAt, figures.now)}`
     : 'Not synced yet';
@@ -47,7 +51,7 @@ export function DashboardScreen() {
   return (
     <Screen
       title={learner ? `Level ${learner.level}` : 'Dashboard'}
-      subtitle={busy || figures === undefined ? 'Syncing…' : synced}
+      subtitle={busy || figures === undefined ? busyWords : synced}
       action={
         <IconButton
           icon="refresh"
