@@ -17,7 +17,7 @@ export async function pull(context: SyncContext): Promise<void> {
   await pullResets(context);
   await pullCollection(context, 'srsSystems');
   await pullCollection(context, 'subjects');
-  // Statistics go first, so that a ticket never counts a review that its assignment has yet to show.
+  // A failure between these two leaves them out of step, which a result's ticket allows for.
   await pullCollection(context, 'statistics');
   const assignmentsAsOf = await pullCollection(context, 'assignments');
   await pullCollection(context, 'materials');

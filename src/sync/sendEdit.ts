@@ -6,6 +6,7 @@ import { saveRecords } from '../storage/cache';
 import { attempt, conclude, excuse, fetchOne, lapsesAfter, type Delivery } from './attempt';
 import type { SyncContext } from './context';
 import { refreshLearner } from './refreshLearner';
+import { mayHaveStray, outwaitStray } from './strays';
 
 /** One refusal may only mean that another client made the subject's record first. */
 const MAX_REFUSALS = 3;
@@ -19,6 +20,7 @@ export async function sendEdit(
 ): Promise<Delivery> {
   const { api } = context;
   const hasLapsed = lapsesAfter(context, LIST_HOLDS_FOR);
+  const strayMayLand = mayHaveStray(context, entry);
   const latest = await fetchOne(context, 'materials', entry.subjectId);
   const cached = saveRecords('materials', latest ? [latest] : []);
   const changes = changesOf(entry.work.edit, latest ?? NO_JOTTINGS);
@@ -49,6 +51,7 @@ export async function sendEdit(
   if (learner.vacationStartedAt !== null) return excuse(context, entry, 'vacation');
   const refusals = entry.refusals + 1;
   if (refusals < MAX_REFUSALS) return sendEdit(context, { ...entry, refusals });
+  if (strayMayLand) return outwaitStray(context, entry);
   return conclude(
     context,
     entry,

@@ -1,4 +1,4 @@
-import { finishSession } from '../../testing/studying';
+import { answer, finishSession, moveOn } from '../../testing/studying';
 import { createWorld, type World } from '../../testing/world';
 import { DAY, HOUR, MINUTE } from '../domain/time';
 import { startReviews } from '../state/sessions';
@@ -52,7 +52,8 @@ test('a result whose reply was lost is not sent again', async () => {
   expect(await outcome(world)).toMatchObject({ cause: 'earlier-upload', stage: 2 });
 });
 
-test('a vacation does not pass for a review when the cached statistics are behind', async () => {
+/** An unsent review, asked while the cached statistics lacked the review before it. */
+async function withStatisticsBehind() {
   const world = await withOneDue();
   await reviewOffline(world);
   world.clock.jump(DAY);
@@ -60,6 +61,11 @@ test('a vacation does not pass for a review when the cached statistics are behin
   await syncLosing(world, /reviews/);
   await syncLosing(world, /user/);
   await reviewOffline(world);
+  return world;
+}
+
+test('a vacation does not pass for a review when the cached statistics are behind', async () => {
+  const world = await withStatisticsBehind();
   holiday(world);
 
   await syncLosing(world, /nothing/);
@@ -94,4 +100,63 @@ test('a result is checked anew if the device slept just before sending it', asyn
   await world.sync();
   expect(senders(world)).toEqual(['website']);
   expect(await outcome(world)).toMatchObject({ cause: 'elsewhere' });
+});
+
+test('a review elsewhere in the same second as a late upload does not pass for a vacation', async () => {
+  const world = await withOneDue();
+  world.online = false;
+  await startReviews(world.app);
+  await answer(world.app, 'wrong');
+  await moveOn(world.app);
+  await finishSession(world.app);
+  await world.clock.idle();
+  world.clock.jump(DAY);
+  world.online = true;
+  await world.sync();
+  world.account.review(RADICAL, 1);
+  await reviewOffline(world);
+  world.clock.jump(DAY);
+
+  await world.sync();
+  expect(senders(world)).toEqual(['app', 'website']);
+});
+
+test('retiring a subject does not pass for a review of it', async () => {
+  const world = await withStatisticsBehind();
+  world.clock.jump(MINUTE);
+  world.standIn.editSubject(RADICAL, { hidden_at: new Date(world.clock.now()).toISOString() });
+  holiday(world);
+
+  await syncLosing(world, /nothing/);
+  expect(await outcome(world)).toMatchObject({ cause: 'retired' });
+});
+
+describe('a result that is refused while an earlier send may be on its way', () => {
+  async function withStray() {
+    const world = await withOneDue();
+    const strays: (() => Promise<Response>)[] = [];
+    world.intercept = async (_url, { method }, serve) => {
+      if (method === 'GET') return serve();
+      if (strays.push(serve) === 1) throw new TypeError('Network request failed');
+      return Response.json({ error: 'Record invalid' }, { status: 422 });
+    };
+    await startReviews(world.app);
+    await finishSession(world.app);
+    await world.clock.advance(MINUTE / 2);
+    expect(strays).toHaveLength(3);
+    return { world, land: strays[0]! };
+  }
+
+  test('is listed as recorded if that send lands', async () => {
+    const { world, land } = await withStray();
+    await land();
+    await world.clock.advance(5 * MINUTE);
+    expect(await outcome(world)).toMatchObject({ cause: 'earlier-upload' });
+  });
+
+  test('is listed as refused if it does not', async () => {
+    const { world } = await withStray();
+    await world.clock.advance(5 * MINUTE);
+    expect(await outcome(world)).toMatchObject({ cause: 'unexplained' });
+  });
 });

@@ -13,11 +13,14 @@ import { readLevel } from '../storage/schedule';
 import { attempt, conclude, excuse, fetchOne, lapsesAfter, type Delivery } from './attempt';
 import type { SyncContext } from './context';
 import { refreshLearner } from './refreshLearner';
+import { mayHaveStray, outwaitStray } from './strays';
 
 type Entry = OutboxEntry<ReviewWork | LessonWork>;
 
 /** A result this new goes without its time, which a clock slightly fast would put in the future. */
 const FRESH = 5 * SECOND;
+/** The first refusal may only be of the result's time, which the second send leaves out. */
+const MAX_REFUSALS = 2;
 /** Longer than all the reads before a send can take, and far shorter than any wait between reviews. */
 const CHECK_HOLDS_FOR = 5 * MINUTE;
 
@@ -35,6 +38,7 @@ export async function sendResult(
   let { availableAt } = entry.work.ticket;
   const misdated = entry.doneAt > context.clock.now() + FRESH;
   if (overtaken || misdated || entry.attempts > 0 || entry.refusals > 0) {
+    const strayMayLand = mayHaveStray(context, entry);
     const assignment = await fetchOne(context, 'assignments', entry.subjectId);
     if (!assignment)
       return conclude(
@@ -45,8 +49,13 @@ export async function sendResult(
       );
     const ended =
       (await retireIfMoved(context, entry, assignment)) ??
-      (entry.refusals > 0 && (await explainRefusal(context, entry, assignment, serviceMessage)));
+      (entry.refusals > 0 && (await explainRefusal(context, entry, assignment)));
     if (ended) return ended;
+    if (entry.refusals >= MAX_REFUSALS) {
+      if (strayMayLand) return outwaitStray(context, entry);
+      const outcome = { status: 'refused', cause: 'unexplained', serviceMessage } as const;
+      return conclude(context, entry, outcome, saveRecords('assignments', [assignment]));
+    }
     availableAt = assignment.availableAt;
   }
 
@@ -119,25 +128,29 @@ async function wasAnswered(
 ): Promise<boolean> {
   if (assignment.stage !== ticket.stage) return true;
   if (assignment.availableAt === ticket.availableAt) return false;
+  // Retiring a subject stamps its statistics too. The service refuses the result either way.
+  if (assignment.hidden) return false;
   // A vacation moves the due time, but so does a review that ends on the stage where it began.
   const statistic = await fetchOne(context, 'statistics', assignment.subjectId);
+  if (!statistic || statistic.meaningRight <= ticket.reviews) return false;
   // The count alone will not do: the ticket's may have lacked the review that led up to it.
+  const { updatedAt } = statistic;
+  const lastChangeWasReview = Math.abs(assignment.updatedAt - updatedAt) < SAME_WRITE;
   const earliest = Math.max(ticket.availableAt ?? 0, (ticket.updatedAt ?? 0) + SAME_WRITE);
-  return !!statistic && statistic.meaningRight > ticket.reviews && statistic.updatedAt >= earliest;
+  return lastChangeWasReview || updatedAt >= earliest;
 }
 
-/** Finds why the service refused a result that it has not had. Null: worth sending once more. */
+/** Finds why the service refused a result that it has not had. Null: no reason was found. */
 async function explainRefusal(
   context: SyncContext,
   entry: Entry,
   assignment: AssignmentRecord,
-  serviceMessage?: string,
 ): Promise<Delivery | null> {
-  const refuse = (cause: RefusalCause, said?: string) =>
+  const refuse = (cause: RefusalCause) =>
     conclude(
       context,
       entry,
-      { status: 'refused', cause, serviceMessage: said },
+      { status: 'refused', cause },
       saveRecords('assignments', [assignment]),
     );
 
@@ -152,5 +165,5 @@ async function explainRefusal(
     const isDue = assignment.availableAt <= due.hour || due.subjectIds.includes(entry.subjectId);
     if (!isDue) return excuse(context, entry, 'postponed');
   }
-  return entry.refusals > 1 ? refuse('unexplained', serviceMessage) : null;
+  return null;
 }
