@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Question } from '../../domain/question';
 import { kindOf, type Subject } from '../../domain/subject';
 import { browserProps } from '../../ui/browserProps';
+import { ownTouches } from '../../ui/ownTouches';
 import { SubjectGlyph } from '../../ui/SubjectGlyph';
 import { Text } from '../../ui/Text';
 import { makeStyles, useTheme } from '../../ui/theme';
@@ -54,6 +55,7 @@ export function PromptCard({
   const showsCharacters = marked || question === 'meaning' || question === 'reading';
   return (
     <View
+      ref={ownTouches}
       testID={`prompt-${subject.id}-${question}`}
       {...panHandlers}
       {...KEEP_FOCUS}

@@ -7,6 +7,7 @@ import { distance, type Point } from '../../domain/strokes/geometry';
 import { STROKE_BOX } from '../../domain/strokes/measureStroke';
 import { browserProps } from '../../ui/browserProps';
 import { formatCount } from '../../ui/format';
+import { ownTouches } from '../../ui/ownTouches';
 import { makeStyles, useTheme } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { StrokeDiagram } from '../strokes/StrokeDiagram';
@@ -107,7 +108,12 @@ function Pen(props: Pick<Props, 'size' | 'onStroke' | 'onDrawing'>) {
   return (
     <>
       <Ink size={props.size} strokes={wet ? [wet] : []} />
-      <View testID="writing-pad" {...panHandlers} style={[surface, NO_BROWSER_GESTURES]} />
+      <View
+        ref={ownTouches}
+        testID="writing-pad"
+        {...panHandlers}
+        style={[surface, NO_BROWSER_GESTURES]}
+      />
     </>
   );
 }
