@@ -3,6 +3,7 @@ import { finishSession } from '../../testing/studying';
 import { createWorld } from '../../testing/world';
 import { sum } from '../domain/forecast/statistics';
 import { DAY, floorToHour, HOUR, MINUTE } from '../domain/time';
+import { saveSyncState } from '../storage/syncState';
 import {
   addedWorkloadQuery,
   holdingLessonsQuery,
@@ -67,6 +68,16 @@ test('the likely date is worked out again only when its inputs change', async ()
 
   await world.clock.advance(HOUR);
   expect(await likelyDateQuery.load(app, null)).not.toBe(second);
+});
+
+test('a likely date asked for just before the first sync ends comes once it has', async () => {
+  const app = await createWorld().connect();
+  await app.storage.write({ sql: `DELETE FROM sync_state WHERE name = 'lastSyncAt'` });
+  expect(await likelyDateQuery.load(app, null)).toBeNull();
+  let reloaded: Promise<unknown> | undefined;
+  watchTopics(app, likelyDateQuery.topics, () => (reloaded = likelyDateQuery.load(app, null)));
+  await app.storage.write(saveSyncState({ lastSyncAt: app.clock.now() }));
+  expect(await reloaded).toMatchObject({ at: expect.any(Number) });
 });
 
 test('on a slow device the likely date gives way to other work, and comes out the same', async () => {

@@ -27,6 +27,7 @@ import {
 } from '../storage/forecast';
 import { readSrsSystems } from '../storage/schedule';
 import type { Storage } from '../storage/storage';
+import { readSyncState } from '../storage/syncState';
 import type { App } from './app';
 import { decidersOf, expectedLevel, SCHEDULE_TOPICS } from './levelUp';
 import type { Query } from './query';
@@ -69,8 +70,7 @@ async function betweenFrames<Result>(clock: Clock, steps: Generator<void, Result
   }
 }
 
-/** Null where the best case has no date either. */
-export const likelyDateQuery = remembered(FORECAST_TOPICS, async (app, hours: StudyHours) => {
+const simulatedQuery = remembered(FORECAST_TOPICS, async (app, hours: StudyHours) => {
   const [stored, habits] = await Promise.all([
     readCurrentLevel(app.storage),
     loadHabits(app, hours),
@@ -78,6 +78,16 @@ export const likelyDateQuery = remembered(FORECAST_TOPICS, async (app, hours: St
   const { clock } = app;
   return stored && betweenFrames(clock, likelyDate(expectedLevel(stored), habits, clock.now()));
 });
+
+/** Null where the best case has no date either. */
+export const likelyDateQuery: typeof simulatedQuery = {
+  topics: [...simulatedQuery.topics, 'synced'],
+  // The end of the first sync changes none of the simulation's topics, so its null would be kept.
+  async load(app, hours) {
+    const { lastSyncAt } = await readSyncState(app.storage);
+    return lastSyncAt === undefined ? null : simulatedQuery.load(app, hours);
+  },
+};
 
 /** The hours that forecasts go by while the learner has set none. */
 export const usualHoursQuery: Query<{ hours: number[]; learned: boolean }> = {

@@ -3,10 +3,10 @@ import { facetsOf, type SubjectType } from '../subject';
 import type { LevelItem } from './level';
 import { shrunk, sum } from './statistics';
 
-/** The share of answers that is taken to be wrong before anything is known. */
-const USUAL_MISS_SHARE = 0.14;
+/** The share of answers that is taken to be wrong before anything is known, as on the first level. */
+const USUAL_MISS_SHARE = 0.1;
 /** How many answers that assumption is worth. */
-const USUAL_ANSWERS = 12;
+const USUAL_ANSWERS = 30;
 /** An item's own record outweighs the learner's mean after this many misses. Less trusts it more. */
 const ITEM_MISSES = 3;
 /** A type's record outweighs the other types' after about this many items. */
@@ -19,6 +19,8 @@ const USUAL_REPEAT_FACTOR = 0.6;
 const USUAL_MISSES = 30;
 /** How far a learner's miss share strays from level to level, relative to itself. */
 const DRIFT = 0.1;
+/** Time grows steeply with misses, so more doubt than this gives a newcomer a range of months. */
+const MOST_DOUBT = 0.3;
 /** No item is taken to be harder than this, since even a leech is learned in the end. */
 const WORST_MISS_SHARE = 0.55;
 
@@ -84,7 +86,7 @@ export function learnAccuracy(statistics: StatisticGroup[], slots: StudySlot[]):
     missShare,
     newItemMissShare: { radical: newItem('radical'), kanji: newItem('kanji') },
     repeatFactor: repeatFactorOf(slots, right, wrong),
-    doubt: Math.hypot(DRIFT, 1 / Math.sqrt(misses + ITEM_MISSES)),
+    doubt: Math.min(MOST_DOUBT, Math.hypot(DRIFT, 1 / Math.sqrt(misses + ITEM_MISSES))),
   };
 }
 

@@ -79,6 +79,19 @@ test('the date holds still through an hour, a night and a change in the order of
   expect(likely(evidence, levelOf([...freshLevel.items].reverse()))).toEqual(date);
 });
 
+test('with nothing known, or one early miss, the range is still narrow enough to plan by', () => {
+  const unlucky = [0, 0, 0, 0, 1].map(misses => ({
+    type: 'radical',
+    reviews: 1,
+    misses,
+    count: 1,
+  }));
+  for (const statistics of [[], unlucky]) {
+    const { earliest, latest } = likely({ statistics });
+    expect(latest - MONDAY).toBeLessThan(3.5 * (earliest - MONDAY));
+  }
+});
+
 test('there is no date on vacation', () => {
   expect(likely({}, levelOf([kanji(1, lesson)], { vacationStartedAt: 1 }))).toBeNull();
 });
