@@ -32,19 +32,31 @@ async function draw(page: Page, lines: Line[], by: 'touch' | 'mouse') {
   const box = (await pad.boundingBox())!;
   const cdp = await page.context().newCDPSession(page);
   for (const line of lines) {
+    // Timed as a quick hand's, which a browser takes for a fling, however busy the computer is.
+    const start = Date.now();
+    const timeOf = (index: number) => (start + index * 8) / 1000;
     for (const [index, point] of line.entries()) {
       const x = box.x + (point[0] * box.width) / STROKE_BOX;
       const y = box.y + (point[1] * box.height) / STROKE_BOX;
       if (by === 'touch') {
         const type = index === 0 ? 'touchStart' : 'touchMove';
-        await cdp.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+        await cdp.send('Input.dispatchTouchEvent', {
+          type,
+          touchPoints: [{ x, y }],
+          timestamp: timeOf(index),
+        });
       } else {
         await page.mouse.move(x, y);
         if (index === 0) await page.mouse.down();
       }
     }
     if (by === 'mouse') await page.mouse.up();
-    else await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    else
+      await cdp.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp: timeOf(line.length),
+      });
   }
   await cdp.detach();
 }
@@ -104,6 +116,43 @@ test('a kanji is traced and then written from memory with a mouse', async ({
   await draw(page, strokes, 'mouse');
   await button(page, 'Check').click();
   await expect(shown(page, 'Right, from memory.')).toBeVisible();
+});
+
+test('a lesson leads to writing and back, and the tap after a quick stroke counts', async ({
+  page,
+  standIn,
+  account,
+}) => {
+  const id = idOf(standIn, '一');
+  account.arrange({ lessons: [id], clearOthers: true });
+  await connect(page, account);
+  await button(page, 'Pick lessons').click();
+  await button(page, 'Select all: level 1 kanji').click();
+  await button(page, 'Start 1 lesson').click();
+  await button(page, 'Write it').click();
+  await draw(page, [[10, 25, 40, 55, 70, 85, 100].map(x => [x, 55])], 'touch');
+  await button(page, 'Check').tap();
+  await expect(shown(page, 'Well traced.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId(`lesson-${id}`)).toBeVisible();
+});
+
+test('a phone turned on its side keeps the ink, and shows the whole pad and its buttons', async ({
+  page,
+  standIn,
+  account,
+}) => {
+  account.arrange({ items: burned([idOf(standIn, '木')]) });
+  await connect(page, account);
+  await practiseBurned(page, /^By writing/);
+  await draw(page, strokesOf('木').slice(0, 2), 'touch');
+  await page.setViewportSize({ width: 844, height: 390 });
+  const pad = page.getByTestId('writing-pad');
+  await expect.poll(async () => (await pad.boundingBox())?.x).toBeGreaterThan(422);
+  await expect(page.getByLabel('Writing pad, 2 strokes drawn')).toBeVisible();
+  for (const part of [pad, button(page, 'Check')])
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  expect((await pad.boundingBox())!.height).toBeGreaterThan(240);
 });
 
 test('a set is written by touch, offline, and a tracing does not count', async ({

@@ -5,6 +5,8 @@ import { smallCourse } from '../../stand-in/smallCourse';
 import { WAYS } from '../domain/practice/plan';
 import { countOf, sizeOf, type PracticeSet } from '../domain/practice/sets';
 import { DAY, HOUR } from '../domain/time';
+import { readSlots } from '../storage/forecast';
+import { likelyDateQuery, workloadQuery } from './forecast';
 import { setSizesQuery, startPractice, waysQuery, type PracticeSetup } from './practice';
 import { resumableQuery, resumeSession, startLessonQuiz, startReviews } from './sessions';
 
@@ -150,7 +152,7 @@ describe('sets', () => {
     const world = await worldWith({ items: [...burned(...WORDS), ...resting(KANJI)] });
     expect(await asked(world, { name: 'burned' })).toEqual(WORDS);
     const met: number[] = [];
-    for (const _ of [1, 2]) {
+    for (let session = 0; session < 2; session++) {
       await start(world, { name: 'burned' }, { size: 3 });
       met.push(...planned(world));
       await finishSession(world.app);
@@ -289,6 +291,25 @@ describe.each(WAYS)('practice by %s', way => {
     expect(world.requests).toEqual([]);
     await world.sync();
     expect([...new Set(world.requests.map(({ method }) => method))]).toEqual(['GET']);
+  });
+
+  test('leaves the history behind the streak and accuracy, and the forecasts, as they were', async () => {
+    const world = await worldWith({ due: [KANJI, WORD], lessons: [5, 6, 7, 8] });
+    await startReviews(world.app);
+    await answer(world.app);
+    await world.app.quiz.leave();
+    const figures = async () => ({
+      slots: await readSlots(world.app.storage, 0),
+      likely: await likelyDateQuery.load(world.app, null),
+      workload: await workloadQuery.load(world.app, null),
+    });
+    const before = await figures();
+    expect(before).toMatchObject({
+      slots: [{ rightAnswers: 1 }],
+      likely: { at: expect.any(Number) },
+    });
+    await practiseWithAMiss(world);
+    expect(await figures()).toEqual(before);
   });
 
   test('works offline, and leaves a saved review and its misses as they were', async () => {

@@ -21,6 +21,7 @@ import { useLayout } from '../../ui/useLayout';
 import { AddSynonymDialog } from '../item/AddSynonymDialog';
 import { ItemSections } from '../item/ItemSections';
 import { PermissionBanner } from '../sync/PermissionBanner';
+import { useSheet } from '../writing/useSheet';
 import { WritingAnswer } from '../writing/WritingAnswer';
 import { MixUpCard } from './MixUpCard';
 import { PromptCard } from './PromptCard';
@@ -60,6 +61,7 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
   const room = height - top - useKeyboardHeight();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const [drawing, setDrawing] = useState(false);
+  const heldSheet = useSheet(false, turn);
 
   const { question } = prompt;
   const facet = question === 'writing' ? null : facetOf(question);
@@ -107,6 +109,19 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
     </>
   );
 
+  // On a wide screen the pad takes the pane, since a phone on its side has no room below the card.
+  const pad = !facet && (
+    <WritingAnswer
+      key={turn}
+      subject={subject}
+      held={heldSheet}
+      marked={answered}
+      paneWidth={paneWidth}
+      onDrawing={setDrawing}
+      onGrade={right => void quiz.grade(turn, right)}
+    />
+  );
+
   return (
     <KeyboardSafe {...MAIN} style={styles.screen}>
       <View style={styles.quiz}>
@@ -132,13 +147,7 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
         >
           <QuestionLabel type={subject.type} question={question} />
           {!facet ? (
-            <WritingAnswer
-              key={turn}
-              subject={subject}
-              marked={answered}
-              onDrawing={setDrawing}
-              onGrade={right => void quiz.grade(turn, right)}
-            />
+            !wide && pad
           ) : selfGraded ? (
             <SelfGradedAnswer
               turn={turn}
@@ -182,17 +191,19 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
             />
           )}
           {session.plan.policy.purpose !== 'practice' && <PermissionBanner />}
-          {!wide && details}
+          {(!wide || pad) && details}
         </ScrollView>
       </View>
       {wide && (
         <ScrollView
           {...SCROLLS_BY_KEYBOARD}
+          scrollEnabled={!drawing}
+          alwaysBounceVertical={!pad}
           keyboardShouldPersistTaps="handled"
           style={[styles.pane, { width: paneWidth }]}
           contentContainerStyle={[content, styles.content, { paddingTop: top + space.lg }]}
         >
-          {details || <ShortcutsCard selfGraded={selfGraded} />}
+          {pad || details || <ShortcutsCard selfGraded={selfGraded} />}
         </ScrollView>
       )}
       {open.addingSynonym && (

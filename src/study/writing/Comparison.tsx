@@ -12,7 +12,6 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { useAlert } from '../../ui/useAlert';
-import { useLayout } from '../../ui/useLayout';
 import { StrokeDiagram } from '../strokes/StrokeDiagram';
 
 const LARGEST = 180;
@@ -25,11 +24,12 @@ interface Props {
   verdict: WritingVerdict;
   /** What is said of a drawing that was accepted. */
   praise: string;
+  width: number;
 }
 
 /** The verdict in one line, and the drawing beside the model with the stroke at fault marked. */
-export function Comparison({ paths, strokes, verdict, praise }: Props) {
-  const size = Math.min(LARGEST, Math.floor((useLayout().width - TRIM) / 2));
+export function Comparison({ paths, strokes, verdict, praise, width }: Props) {
+  const size = Math.min(LARGEST, Math.floor((width - TRIM) / 2));
   const drawing = useMemo(() => strokes.map(inkPath), [strokes]);
   // The stroke that a replay has reached. At rest, the model shows the one at fault.
   const [playing, setPlaying] = useState<number>();

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -19,16 +18,19 @@ import { space } from '../../ui/tokens';
 import { useLayout } from '../../ui/useLayout';
 import { Comparison } from './Comparison';
 import { Pad } from './Pad';
+import type { HeldSheet } from './useSheet';
 
 const PAD = { least: 160, most: 392 };
 
-interface Props {
+interface Props extends HeldSheet {
   /** Undefined while they load. */
   paths: Strokes | undefined;
+  /** The width to fill, margins included. */
+  width: number;
   /** The height that the rest of the screen and the pad's own buttons need. */
   reserved: number;
   onDrawing: (drawing: boolean) => void;
-  /** In a quiz the guide starts hidden, and the first drawing from memory is the answer. */
+  /** In a quiz, the first drawing from memory is the answer. */
   quiz?: { marked: boolean; onGrade: (right: boolean) => void };
 }
 
@@ -48,20 +50,27 @@ export function Writing({ paths, ...props }: Props) {
   return <Desk paths={paths} {...props} />;
 }
 
-function Desk({ paths, reserved, onDrawing, quiz }: Props & { paths: string[] }) {
-  const { width, height } = useLayout();
+function Desk({
+  paths,
+  sheet,
+  setSheet,
+  width,
+  reserved,
+  onDrawing,
+  quiz,
+}: Props & { paths: string[] }) {
+  const { height } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const room = Math.min(width - 2 * space.lg, height - top - bottom - reserved);
   const size = Math.max(PAD.least, Math.min(PAD.most, room));
 
-  const [sheet, setSheet] = useState(blankSheet(!quiz));
   const { strokes, guide, verdict } = sheet;
   const traced = isTraced(sheet);
   const counts = quiz && !traced;
 
   function submit() {
     const checked = check(sheet, paths);
-    setSheet(checked);
+    setSheet(() => checked);
     if (counts) quiz.onGrade(!!checked.verdict?.accepted);
   }
 
@@ -75,7 +84,7 @@ function Desk({ paths, reserved, onDrawing, quiz }: Props & { paths: string[] })
     const again = !verdict.accepted ? 'Try again' : traced ? 'Now from memory' : 'Write it again';
     return (
       <Stack gap="sm">
-        <Comparison paths={paths} strokes={strokes} verdict={verdict} praise={praise} />
+        <Comparison {...{ paths, strokes, verdict, praise, width }} />
         {!counts && <Button label={again} onPress={() => setSheet(nextSheet)} />}
       </Stack>
     );
@@ -102,7 +111,7 @@ function Desk({ paths, reserved, onDrawing, quiz }: Props & { paths: string[] })
           {...tool}
           icon="trash"
           label="Clear"
-          onPress={() => setSheet(blankSheet(guide))}
+          onPress={() => setSheet(() => blankSheet(guide))}
         />
         <Button
           variant="secondary"
