@@ -234,3 +234,33 @@ test.describe('on the sample course', () => {
     await expect(quiz.mark).toBeHidden();
   });
 });
+
+test('keys pressed between Enter and the next card are not lost', async ({
+  page,
+  standIn,
+  account,
+}) => {
+  const quiz = await review({ page, standIn, account }, [WORD]);
+  await quiz.reach('meaning');
+  // A slow disk: the next card waits until the answer is saved.
+  const release = await page.evaluateHandle(() => {
+    const { postMessage } = MessagePort.prototype;
+    const held: (() => void)[] = [];
+    MessagePort.prototype.postMessage = function (...args: [any]) {
+      const send = () => postMessage.apply(this, args);
+      if (args[0]?.path?.includes('transact')) held.push(send);
+      else send();
+    };
+    return () => {
+      MessagePort.prototype.postMessage = postMessage;
+      held.forEach(send => send());
+    };
+  });
+  await quiz.answer();
+  await page.keyboard.type('\n\nkaw');
+  await expect(quiz.mark).toBeVisible();
+  await release.evaluate(call => call());
+  await expect(quiz.mark).toBeHidden();
+  await page.keyboard.type('a');
+  await expect(quiz.field).toHaveValue('かわ');
+});

@@ -50,6 +50,8 @@ function runBatch(commands: Command[]) {
   return {};
 }
 
+let held: Promise<void> | undefined;
+
 /** react-native-nitro-sqlite's C++, over sqlite-wasm. */
 export const database = {
   /** Every statement fails, as when the file is not a database. */
@@ -60,7 +62,15 @@ export const database = {
   /** Looks at what is stored, behind the app's back. */
   rows: (sql: string): any[] => JSON.parse(JSON.stringify(connection().selectObjects(sql))),
 
+  /** No transaction starts until the function that this returns is called. */
+  holdWrites() {
+    let release = () => {};
+    held = new Promise(resolve => (release = resolve));
+    return release;
+  },
+
   wipe() {
+    held = undefined;
     file?.close();
     file = null;
     database.damaged = database.full = false;
@@ -84,6 +94,9 @@ export const database = {
       results: run(sql, params),
     }),
     executeBatch: (_name: string, commands: Command[]) => runBatch(commands),
-    executeBatchAsync: async (_name: string, commands: Command[]) => runBatch(commands),
+    executeBatchAsync: async (_name: string, commands: Command[]) => {
+      await held;
+      return runBatch(commands);
+    },
   },
 };

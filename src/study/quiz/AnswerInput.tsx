@@ -22,8 +22,11 @@ export function AnswerInput(props: AnswerInputProps) {
       value={value}
       placeholder={placeholder}
       placeholderTextColor={colors.muted}
-      onChangeText={text => onChange(convert ? kanaAsTyped(text) : text)}
-      onSubmitEditing={event => onSubmit(event.nativeEvent.text)}
+      onChangeText={field => {
+        const text = props.withoutLeftover(field, 'key');
+        onChange(convert ? kanaAsTyped(text) : text);
+      }}
+      onSubmitEditing={event => onSubmit(props.withoutLeftover(event.nativeEvent.text, 'submit'))}
       submitBehavior="submit"
       returnKeyType="go"
       keyboardType={anyKeyboard ? 'default' : PLAIN_KEYBOARD}

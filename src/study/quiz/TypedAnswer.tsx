@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Animated, View } from 'react-native';
+import { kanaAsTyped } from '../../domain/kana/kanaAsTyped';
 import type { Facet } from '../../domain/subject';
 import type { Feedback } from '../../state/quiz/judge';
 import { useApp, useSetting } from '../../state/useApp';
@@ -10,6 +11,7 @@ import { makeStyles, useTheme } from '../../ui/theme';
 import { radius, space, TARGET } from '../../ui/tokens';
 import { AnswerInput } from './AnswerInput';
 import { commandFor, type Commands } from './shortcuts';
+import { useDraft } from './useDraft';
 import { useLooseKeys } from './useLooseKeys';
 import { useShake } from './useShake';
 
@@ -39,11 +41,13 @@ export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props)
   const japaneseKeyboard = useSetting('japaneseKeyboard');
   const input = useRef<{ focus(): void }>(null);
   const pressedAt = useRef(0);
-  const [draft, setDraft] = useState({ turn, text: '' });
+  const { draft, isLeaving, write, moveOn, withoutLeftover } = useDraft(turn);
 
   const verdict = feedback?.verdict.verdict;
   const look = verdict && verdict !== 'retry' ? LOOKS[verdict] : null;
-  const text = look && feedback ? feedback.typed : draft.turn === turn ? draft.text : '';
+  const convert = facet === 'reading' && !japaneseKeyboard && !look;
+  const drafted = draft?.early && convert ? kanaAsTyped(draft.text) : (draft?.text ?? '');
+  const text = look && feedback && (draft?.turn ?? turn) === turn ? feedback.typed : drafted;
   const shake = useShake(verdict === 'retry' ? feedback : null);
 
   const inView = useIsFocused() && !covered;
@@ -51,9 +55,21 @@ export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props)
     if (inView) input.current?.focus();
   }, [inView, turn]);
 
-  const enter = (typed: string) => void (look ? quiz.moveOn(turn) : quiz.submit(turn, typed));
+  const obeyEarlyShortcut = useEffectEvent(() => {
+    const command = draft?.early && commandFor(draft.text, commands);
+    if (!command) return;
+    write('');
+    command();
+  });
+  useEffect(() => obeyEarlyShortcut(), [turn]);
+
+  function enter(typed: string) {
+    if (isLeaving()) void quiz.submit(turn + 1, typed);
+    else void (look ? moveOn(text) : quiz.submit(turn, typed));
+  }
 
   function change(next: string) {
+    if (isLeaving()) return write(next);
     if (look) {
       // A marked answer cannot be edited, so a key is a command. Deleting is Undo.
       const added =
@@ -64,7 +80,7 @@ export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props)
     }
     const command = text === '' ? commandFor(next, commands) : undefined;
     if (command) command();
-    else setDraft({ turn, text: next });
+    else write(next);
   }
 
   function press() {
@@ -96,8 +112,9 @@ export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props)
         placeholder={facet === 'reading' ? 'かな' : 'English'}
         color={colors[look?.tone ?? 'ink']}
         japanese={facet === 'reading'}
-        convert={facet === 'reading' && !japaneseKeyboard && !look}
+        convert={convert}
         anyKeyboard={japaneseKeyboard}
+        withoutLeftover={withoutLeftover}
         onChange={change}
         onSubmit={enter}
       />
