@@ -109,13 +109,27 @@ describe('fetching ahead', () => {
   test('it gives up when the file host cannot be reached', async () => {
     const { world } = await withManyDue();
     const asked = jest.spyOn(world.app.device.files, 'recording').mockResolvedValue(null);
+    world.cachedFiles.clear();
     await world.sync();
     await world.clock.idle();
     expect(asked).toHaveBeenCalledTimes(3);
   });
 
+  test('what is cached already is left alone', async () => {
+    const world = createWorld();
+    world.account.arrange({ due: [9] });
+    const app = await world.connect();
+    await world.clock.idle();
+    expect(world.cachedFiles.size).toBeGreaterThan(0);
+    const asked = jest.spyOn(app.device.files, 'recording');
+    await world.sync();
+    await world.clock.idle();
+    expect(asked).not.toHaveBeenCalled();
+  });
+
   test('a download that hangs does not hold up sync', async () => {
     const { world } = await withManyDue();
+    world.cachedFiles.clear();
     world.app.device.files.recording = () => new Promise(() => {});
     await world.sync();
     world.account.setSynonyms(9, ['woods']);

@@ -29,7 +29,11 @@ export function fetchRecordingsAhead(app: App): () => void {
   async function fetchRound() {
     const round = ++latestRound;
     let failures = 0;
-    for (const url of await readWanted(app)) {
+    const [wanted, isCached] = await Promise.all([
+      readWanted(app),
+      app.device.files.cachedRecordings(),
+    ]);
+    for (const url of wanted.filter(each => !isCached(each))) {
       if (round !== latestRound || !app.account.store.getState().connected) return;
       failures = (await app.device.files.recording(url)) === null ? failures + 1 : 0;
       if (failures === MOST_FAILURES) return;
