@@ -2,10 +2,13 @@
 const LOCK = 'active-tab';
 
 // After a reload, the page that was here takes a moment to let go.
-const RELEASE_WAIT_MS = 400;
+const RELEASE_WAIT_MS = 1000;
 
 /** Makes this the active tab, unless another one is. */
-export const claimTab = () => hold({ signal: AbortSignal.timeout(RELEASE_WAIT_MS) });
+export const claimTab = async () =>
+  (await hold({ signal: AbortSignal.timeout(RELEASE_WAIT_MS) })) ||
+  // On a slow device the time can run out while the page is busy loading, with no one in the way.
+  hold({ ifAvailable: true });
 
 /** Makes this the active tab in place of the one that is. */
 export const takeOverTab = () => hold({ steal: true });
@@ -14,7 +17,8 @@ function hold(options: LockOptions) {
   return new Promise<boolean>(resolve => {
     let held = false;
     navigator.locks
-      .request(LOCK, options, () => {
+      .request(LOCK, options, lock => {
+        if (!lock) return resolve(false);
         held = true;
         resolve(true);
         return new Promise<never>(() => {});
