@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -36,7 +36,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   maxFontSizeMultiplier?: number;
 }
 
-export function Button({ maxFontSizeMultiplier, ...props }: Props) {
+export const Button = memo(function Button({ maxFontSizeMultiplier, ...props }: Props) {
   const { label, variant = 'primary', tone = TONES[variant] } = props;
   return (
     <Frame {...props} variant={variant} tone={tone} iconSize={18}>
@@ -50,15 +50,15 @@ export function Button({ maxFontSizeMultiplier, ...props }: Props) {
       </Text>
     </Frame>
   );
-}
+});
 
 /** The label is read out, not shown. */
-export function IconButton(props: Props & { icon: IconName }) {
+export const IconButton = memo(function IconButton(props: Props & { icon: IconName }) {
   const { variant = 'quiet', tone = TONES[variant], style } = props;
   const styles = useStyles();
   const iconSize = variant === 'quiet' ? 22 : 20;
   return <Frame {...props} {...{ variant, tone, iconSize }} style={[styles.square, style]} />;
-}
+});
 
 interface FrameProps extends Props {
   variant: ButtonVariant;

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
@@ -49,13 +50,21 @@ export function ErrorState(props: Props) {
   );
 }
 
+/** Most waits are shorter. A spinner would only flash, and its frames would hold up the content. */
+const SPINNER_AFTER_MS = 300;
+
 /** The label is shown if given. */
 export function LoadingState({ label }: { label?: string }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const [slow, setSlow] = useState(label !== undefined);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label ?? 'Loading'} color={colors.muted} />
+      {slow && <ActivityIndicator aria-label={label ?? 'Loading'} color={colors.muted} />}
       {label !== undefined && (
         <Text aria-hidden tone="muted" align="center">
           {label}

@@ -9,7 +9,7 @@ export const JAPANESE_FONT = Platform.select<TextStyle>({
   ios: { fontFamily: 'Hiragino Sans' },
   android: { fontFamily: 'NotoSansJP', fontWeight: '400', includeFontPadding: false },
   default: {
-    fontFamily: 'NotoSansJP, "Hiragino Sans", "Yu Gothic", sans-serif',
+    fontFamily: 'NotoSansJP, NotoSansJPRare, "Hiragino Sans", "Yu Gothic", sans-serif',
     fontWeight: '400',
   },
 });

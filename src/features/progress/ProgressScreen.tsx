@@ -36,7 +36,7 @@ function Cards({ groups, level, levelItems, pace }: Standing) {
         <>
           <StagesCard groups={groups} />
           <LevelCard level={level} levelItems={levelItems} />
-          {rest && <PaceCard {...pace} />}
+          <PaceCard {...pace} />
         </>
       }
       right={

@@ -22,8 +22,9 @@ async function readItem(storage: Storage, id: number): Promise<QuizItem | null> 
 /** The items in play, read ahead so that the next card never waits. Null: no longer in the course. */
 export function createItemCache(storage: Storage) {
   const items = new Map<number, Promise<QuizItem | null>>();
-  // A synonym counts from the moment that it is saved.
-  storage.watch(['materials', 'subjects'], () => items.clear());
+  // A synonym counts from the moment that it is saved. An edit to the course counts from the end of
+  // its sync, since reading again after each of a download's writes would make every card wait.
+  storage.watch(['materials', 'synced'], () => items.clear());
 
   function get(id: number) {
     let item = items.get(id);

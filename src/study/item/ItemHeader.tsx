@@ -18,6 +18,7 @@ export function ItemHeader({ subjectId, onBack }: Props) {
   return (
     <SubjectBanner
       subject={headline?.subject}
+      loading={headline === undefined}
       note={headline ? describe(headline.standing, now) : undefined}
       exit={onBack && { icon: 'back', label: 'Back', onPress: onBack }}
     />

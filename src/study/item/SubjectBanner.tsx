@@ -25,6 +25,8 @@ const NARROWEST_PANE = 360;
 interface Props {
   /** Until there is one, the banner has no colour. */
   subject?: SubjectBrief;
+  /** The subject is a moment away. */
+  loading?: boolean;
   /** A line under the reading. */
   note?: string;
   /** At the top of a screen, the way out. Without one, the banner is a card in a pane. */
@@ -34,17 +36,20 @@ interface Props {
 }
 
 /** A subject's characters, meaning and reading, on the colour of its kind. */
-export function SubjectBanner({ subject, note, exit, title }: Props) {
+export function SubjectBanner({ subject, loading, note, exit, title }: Props) {
   const styles = useStyles();
   const { fills, scheme } = useTheme();
   const navigator = useNavigator();
   const column = useColumnStyle('wide');
   const { top } = useSafeAreaInsets();
   const kind = subject && kindOf(subject.type);
-  const statusBarStyle = exit && (kind || scheme === 'dark' ? 'light' : 'dark');
+  // The screen opens with light text in the status bar. Each change renders the navigator again.
+  const isPale = !!exit && !kind && !loading && scheme === 'light';
   useLayoutEffect(() => {
-    if (statusBarStyle) navigator.setOptions({ statusBarStyle });
-  }, [navigator, statusBarStyle]);
+    if (!isPale) return;
+    navigator.setOptions({ statusBarStyle: 'dark' });
+    return () => navigator.setOptions({ statusBarStyle: 'light' });
+  }, [navigator, isPale]);
 
   return (
     <View

@@ -13,7 +13,12 @@ export function AnswerInput(props: AnswerInputProps) {
   const input = useRef<HTMLInputElement>(null);
   useImperativeHandle(
     ref,
-    () => ({ focus: () => input.current?.focus({ preventScroll: true }) }),
+    () => ({
+      focus() {
+        // Focusing lays the page out, even if the field has the focus already.
+        if (document.activeElement !== input.current) input.current?.focus({ preventScroll: true });
+      },
+    }),
     [],
   );
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Question } from '../../domain/question';
 import { kindOf, type SubjectType } from '../../domain/subject';
@@ -15,7 +16,11 @@ export const WANTED: Record<Question, string> = {
 };
 
 /** Filled for a reading and outlined otherwise, to be told apart without reading it. */
-export function QuestionLabel({ type, question }: { type: SubjectType; question: Question }) {
+export const QuestionLabel = memo(function QuestionLabel(props: {
+  type: SubjectType;
+  question: Question;
+}) {
+  const { type, question } = props;
   const styles = useStyles();
   const filled = WANTED[question] === 'Reading';
   return (
@@ -25,7 +30,7 @@ export function QuestionLabel({ type, question }: { type: SubjectType; question:
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   pill: {

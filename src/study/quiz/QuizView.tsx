@@ -77,9 +77,9 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
   );
 
   useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
     if (question === 'meaning' || question === 'reading')
       announce(`${WANTED[question]} of ${glyphLabel(subject)}`);
+    scroller.current?.scrollTo({ y: 0, animated: false });
   }, [turn, question, subject]);
 
   useLooseKeys(key => {

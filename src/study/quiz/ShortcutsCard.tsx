@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -15,7 +16,7 @@ const SELF_GRADED = [
 ];
 
 /** Fills the second pane until details are asked for. */
-export function ShortcutsCard({ selfGraded }: { selfGraded: boolean }) {
+export const ShortcutsCard = memo(function ShortcutsCard({ selfGraded }: { selfGraded: boolean }) {
   const styles = useStyles();
   return (
     <Card
@@ -35,7 +36,7 @@ export function ShortcutsCard({ selfGraded }: { selfGraded: boolean }) {
       ))}
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   key: {

@@ -33,8 +33,7 @@ export function useCard(session: Session, prompt: Prompt, turn: number, feedback
     ...(answered &&
       plan.policy.purpose !== 'practice' && { addSynonym: () => set({ addingSynonym: true }) }),
     ...(feedback?.mixUp && !open.comparing && { compare: () => set({ comparing: true }) }),
-    ...(plan.policy.purpose !== 'lesson' &&
-      !progress.wrappingUp && { wrapUp: () => void quiz.wrapUp() }),
+    ...(plan.policy.purpose !== 'lesson' && !progress.wrappingUp && { wrapUp: quiz.wrapUp }),
   };
 
   const covered = openItem(progress, prompt.subjectId)?.questions.find(

@@ -38,5 +38,6 @@ export function usePullToSkip(onSkip: (() => void) | undefined) {
     });
   }, [pull]);
 
-  return { panHandlers, follow: { transform: [{ translateY: pull }] } };
+  const follow = useMemo(() => ({ transform: [{ translateY: pull }] }), [pull]);
+  return { panHandlers, follow };
 }

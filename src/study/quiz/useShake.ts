@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Animated, Platform } from 'react-native';
 import { useReducedMotion } from '../../ui/useReducedMotion';
 
@@ -20,5 +20,5 @@ export function useShake(cause: object | null) {
     shake.start();
     return () => shake.reset();
   }, [cause, still, offset]);
-  return { transform: [{ translateX: offset }] };
+  return useMemo(() => ({ transform: [{ translateX: offset }] }), [offset]);
 }

@@ -39,6 +39,9 @@ export function StrokeDiagram(props: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const markedPath = marked === undefined ? undefined : paths[marked];
+  // Each stroke begins with an absolute move, so one path can hold many.
+  const faint = guide ? paths.join('') : '';
+  const inked = paths.filter((_, index) => index < shown && index !== marked).join('');
   return (
     <View
       accessible
@@ -49,13 +52,8 @@ export function StrokeDiagram(props: Props) {
       <Svg width={size} height={size} viewBox={`0 0 ${STROKE_BOX} ${STROKE_BOX}`}>
         <Path d={GRID} stroke={colors.line} strokeWidth={0.7} strokeDasharray="2 2" />
         <G fill="none" strokeWidth={PEN_WIDTH} strokeLinecap="round" strokeLinejoin="round">
-          {guide && paths.map((path, index) => <Path key={index} d={path} stroke={colors.line} />)}
-          {paths
-            .slice(0, shown)
-            .map(
-              (path, index) =>
-                index !== marked && <Path key={index} d={path} stroke={colors.ink} />,
-            )}
+          {faint !== '' && <Path d={faint} stroke={colors.line} />}
+          {inked !== '' && <Path d={inked} stroke={colors.ink} />}
           {markedPath !== undefined && (
             <PenStroke
               key={`${markedPath} ${take}`}
