@@ -160,3 +160,23 @@ describe('a result that is refused while an earlier send may be on its way', () 
     expect(await outcome(world)).toMatchObject({ cause: 'unexplained' });
   });
 });
+
+test('an out-of-date card is not asked again while its send may yet take the next review', async () => {
+  const world = await withOneDue();
+  world.account.review(RADICAL);
+  world.clock.jump(DAY);
+  let land = async () => {};
+  world.intercept = async (_url, { method }, serve) => {
+    if (method === 'GET') return serve();
+    land = async () => void (await serve());
+    throw new TypeError('Network request failed');
+  };
+  await startReviews(world.app);
+  await finishSession(world.app);
+  await world.clock.advance(MINUTE / 2);
+  expect(await startReviews(world.app)).toMatchObject({ started: false });
+
+  await land();
+  await world.clock.advance(5 * MINUTE);
+  expect(await outcome(world)).toMatchObject({ cause: 'earlier-upload', stage: 3 });
+});

@@ -48,7 +48,7 @@ export async function sendResult(
         dropAssignments([entry.subjectId]),
       );
     const ended =
-      (await retireIfMoved(context, entry, assignment)) ??
+      (await retireIfMoved(context, entry, assignment, strayMayLand)) ??
       (entry.refusals > 0 && (await explainRefusal(context, entry, assignment)));
     if (ended) return ended;
     if (entry.refusals >= MAX_REFUSALS) {
@@ -107,6 +107,7 @@ async function retireIfMoved(
   context: SyncContext,
   entry: Entry,
   assignment: AssignmentRecord,
+  strayMayLand: boolean,
 ): Promise<Delivery | null> {
   const { ticket } = entry.work;
   const saved = saveRecords('assignments', [assignment]);
@@ -117,6 +118,9 @@ async function retireIfMoved(
     (assignment.stage === 0 && ticket.stage > 0);
   if (wasReset) return conclude(context, entry, { status: 'refused', cause: 'reset' }, saved);
   if (!(await wasAnswered(context, ticket, assignment))) return null;
+  // The card was out of date and its next review due, which a send still on its way would take.
+  const nextWasDue = (assignment.availableAt ?? Infinity) <= entry.doneAt + MINUTE;
+  if (strayMayLand && nextWasDue) return outwaitStray(context, entry);
   const cause = entry.attempts > 0 ? 'earlier-upload' : 'elsewhere';
   return conclude(context, entry, { status: 'recorded', cause, stage: assignment.stage }, saved);
 }

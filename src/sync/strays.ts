@@ -5,7 +5,7 @@ import type { Delivery } from './attempt';
 import type { SyncContext } from './context';
 
 // A request that has timed out, or outlived the app, can still reach the service. Work is not
-// listed as refused while one of its own sends might yet prove that wrong.
+// settled while one of its own sends might yet prove that wrong.
 
 /** Longer than a gateway keeps a request waiting. */
 const STRAY_LIFE = MINUTE;
