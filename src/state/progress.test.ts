@@ -50,7 +50,9 @@ test('at level 60, offline, each count is the service’s and opens a list of th
   for (const { group, total, byKind } of groups) {
     const { first, last } = STAGE_GROUPS[group];
     expect(total).toBe(stages.filter(stage => stage >= first && stage <= last).length);
-    expect(await stageItemsQuery.load(app, group, null)).toHaveLength(total);
+    const all = await stageItemsQuery.load(app, group, null);
+    expect(all).toHaveLength(total);
+    expect(await stageItemsQuery.load(app, group, null, 5)).toEqual(all.slice(0, 5));
     for (const kind of SUBJECT_KINDS) {
       expect(await stageItemsQuery.load(app, group, kind)).toHaveLength(byKind[kind]);
     }

@@ -50,10 +50,11 @@ export const standingQuery: Query<Standing | null> = {
 
 export const stageItemsQuery: Query<
   { subject: SubjectBrief; stage: number }[],
-  [group: StageGroup, kind: SubjectKind | null]
+  [group: StageGroup, kind: SubjectKind | null, limit?: number]
 > = {
   topics: STANDING_TOPICS,
-  load: ({ storage }, group, kind) => readStageItems(storage, STAGE_GROUPS[group], kind),
+  load: ({ storage }, group, kind, limit) =>
+    readStageItems(storage, STAGE_GROUPS[group], kind, limit),
 };
 
 /** `unsent` items have no known stage until the service has answered. */

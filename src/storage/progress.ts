@@ -45,13 +45,17 @@ export function readStageItems(
   storage: Storage,
   stages: { first: number; last: number },
   kind: SubjectKind | null,
+  limit?: number,
 ): Promise<{ subject: SubjectBrief; stage: number }[]> {
+  const listed = `a.stage BETWEEN ?1 AND ?2 AND (?3 IS NULL OR ${KIND} = ?3)`;
+  const first = `s.id IN (SELECT s.id FROM ${ASSIGNED} WHERE ${listed} ORDER BY ${LESSON_ORDER} LIMIT ?4)`;
   return storage.list(
     `SELECT json_group_array(json_object('subject', ${BRIEF}, 'stage', a.stage) ORDER BY ${LESSON_ORDER})
-     FROM ${ASSIGNED} WHERE a.stage BETWEEN ?1 AND ?2 AND (?3 IS NULL OR ${KIND} = ?3)`,
+     FROM ${ASSIGNED} WHERE ${limit === undefined ? listed : first}`,
     stages.first,
     stages.last,
     kind,
+    ...(limit === undefined ? [] : [limit]),
   );
 }
 

@@ -14,8 +14,8 @@ import { pickerRows, type Group, type PickerRow } from './pickerRows';
 import { HOLDING_NOTE, QuickPicks } from './QuickPicks';
 import type { Ticks } from './useTicks';
 
-// A row wraps if these fall short, so they need only be close.
-const CHIP_FRAME = 52;
+// A row wraps if these fall short, even by a fraction of a point, so they are a little generous.
+const CHIP_FRAME = 53;
 const NOTE_WIDTH = 60;
 const ROW_HEIGHT = 56;
 /** The title bar and the footer, which leave the rest to the rows. */

@@ -35,7 +35,7 @@ export function LessonPickerScreen() {
           />
         )
       }
-      footer={ids.length > 0 && <PickerFooter subjectIds={picked} />}
+      footer={(!waiting || ids.length > 0) && <PickerFooter subjectIds={picked} />}
     >
       {!waiting ? (
         <LoadingState />

@@ -7,7 +7,7 @@ import { formatCount } from '../../ui/format';
 import { KIND_PLURALS } from '../../ui/kindNames';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useAfterFirstFrame } from './useAfterFirstFrame';
+import { useAfterFirstFrame } from '../../study/useAfterFirstFrame';
 
 function nameOf(shelf: Shelf): string {
   if (shelf === 'unsent') return 'Waiting to upload';

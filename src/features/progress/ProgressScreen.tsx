@@ -9,7 +9,7 @@ import { GradesCard } from './GradesCard';
 import { LevelCard } from './LevelCard';
 import { PaceCard } from './PaceCard';
 import { StagesCard } from './StagesCard';
-import { useAfterFirstFrame } from './useAfterFirstFrame';
+import { useAfterFirstFrame } from '../../study/useAfterFirstFrame';
 
 export function ProgressScreen() {
   const standing = useQuery(standingQuery);

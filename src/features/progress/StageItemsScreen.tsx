@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { useColumnStyle, useContentStyle } from '../../ui/useContentStyle';
 
+const FIRST_ROWS = 14;
 const KINDS = [
   { value: null, label: 'All' },
   ...SUBJECT_KINDS.map(kind => ({ value: kind, label: KIND_PLURALS[kind] })),
@@ -25,7 +26,11 @@ export function StageItemsScreen() {
   const navigator = useNavigator();
   const { group, kind: firstKind = null } = useParams('StageItems');
   const [kind, setKind] = useState(firstKind);
-  const items = useQuery(stageItemsQuery, group, kind);
+  // Thousands of items can be at a stage, so those in view are read, and shown, before the rest.
+  const inView = useQuery(stageItemsQuery, group, kind, FIRST_ROWS);
+  const rest = useQuery(stageItemsQuery, group, kind, ...(inView ? [] : [0]));
+  const all = inView && rest;
+  const items = all ?? inView;
   const column = useColumnStyle();
   const content = useContentStyle();
   const open = useCallback((id: number) => navigator.push('Item', { id }), [navigator]);
@@ -36,9 +41,9 @@ export function StageItemsScreen() {
       title={name}
       onBack={navigator.goBack}
       action={
-        items && (
+        all && (
           <Text tone="muted" style={styles.count}>
-            {formatCount(items.length, 'item')}
+            {formatCount(all.length, 'item')}
           </Text>
         )
       }
@@ -60,7 +65,7 @@ export function StageItemsScreen() {
               />
             </CardRow>
           )}
-          initialNumToRender={16}
+          initialNumToRender={FIRST_ROWS}
           windowSize={7}
           contentContainerStyle={content}
           ListEmptyComponent={

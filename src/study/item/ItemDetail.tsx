@@ -1,8 +1,8 @@
-import { useDeferredValue } from 'react';
 import { itemRecordQuery, type ItemRecord } from '../../state/item';
 import { useQuery } from '../../state/useQuery';
 import { LoadingState } from '../../ui/EmptyState';
 import { Columns, Stack } from '../../ui/Stack';
+import { useAfterFirstFrame } from '../useAfterFirstFrame';
 import { formatTimes, RecordCard } from './RecordCard';
 import { RelatedCard } from './RelatedCard';
 import { Unavailable } from './Unavailable';
@@ -26,7 +26,7 @@ function Cards({ record, fullWidth }: { record: ItemRecord; fullWidth?: boolean 
   const cards = useItemCards(record);
   const openItem = useOpenItem();
   // What a phone has in view is painted first, and the rest a moment later.
-  const whole = useDeferredValue(true, false);
+  const whole = useAfterFirstFrame();
   const times = new Map(record.confusedWith.map(({ subject, times }) => [subject.id, times]));
   const taught = (
     <>

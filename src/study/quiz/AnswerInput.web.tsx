@@ -47,9 +47,13 @@ export function AnswerInput(props: AnswerInputProps) {
         (nativeEvent as InputEvent).isComposing ? onChange(target.value) : settle(target)
       }
       onCompositionEnd={event => settle(event.currentTarget)}
-      onKeyDown={({ key, repeat, nativeEvent, currentTarget }) => {
+      onKeyDown={event => {
+        const { key, repeat, nativeEvent, currentTarget } = event;
         const composing = nativeEvent.isComposing || nativeEvent.keyCode === COMPOSING_KEY_CODE;
-        if (key === 'Enter' && !repeat && !composing) onSubmit(currentTarget.value);
+        if (key !== 'Enter' || composing) return;
+        // It would otherwise set off three more events before the mark is painted.
+        event.preventDefault();
+        if (!repeat) onSubmit(currentTarget.value);
       }}
       enterKeyHint="go"
       autoCapitalize="none"

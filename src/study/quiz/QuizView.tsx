@@ -31,6 +31,7 @@ import { QuizHeader } from './QuizHeader';
 import { SelfGradedAnswer } from './SelfGradedAnswer';
 import { commandFor } from './shortcuts';
 import { ShortcutsCard } from './ShortcutsCard';
+import { Trailing } from './Trailing';
 import { TypedAnswer } from './TypedAnswer';
 import { useAfterAnswer } from './useAfterAnswer';
 import { useCard } from './useCard';
@@ -132,7 +133,11 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
           marked={session.mark !== null}
           width={width - paneWidth}
           height={cardHeight}
-          header={<QuizHeader session={session} onLeave={onLeave} onWrapUp={commands.wrapUp} />}
+          header={
+            <Trailing>
+              <QuizHeader session={session} onLeave={onLeave} onWrapUp={commands.wrapUp} />
+            </Trailing>
+          }
           onSkip={commands.skip}
         />
         <ScrollView
@@ -174,7 +179,9 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
             />
           )}
           {feedback && <VerdictLine feedback={feedback} />}
-          <QuizActions commands={commands} quiet={!answered} detailsOpen={open.details} />
+          <Trailing>
+            <QuizActions commands={commands} quiet={!answered} detailsOpen={open.details} />
+          </Trailing>
           {silent && (
             <Text variant="caption" tone="muted" align="center">
               Audio unavailable offline
