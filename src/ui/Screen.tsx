@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { browserProps } from './browserProps';
+import { MAIN, SCROLLS_BY_KEYBOARD } from './browserProps';
 import { IconButton } from './Button';
 import { KeyboardSafe } from './KeyboardSafe';
 import { PullToRefresh } from './PullToRefresh';
@@ -99,9 +99,6 @@ function Footer({ width, children }: Pick<Props, 'width' | 'children'>) {
     </View>
   );
 }
-
-const MAIN = browserProps({ role: 'main' });
-const SCROLLS_BY_KEYBOARD = browserProps({ tabIndex: 0 });
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, Role, StyleProp, ViewStyle } from 'react-native';
-import { browserProps } from './browserProps';
+import { KEEP_FOCUS } from './browserProps';
 import { TARGET } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -11,8 +11,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
-
-const KEEP_FOCUS = browserProps({ onMouseDown: (event: Event) => event.preventDefault() });
 
 /** The base of every control: a full-sized target that shows a press and keyboard focus. */
 export function Touchable({ role = 'button', keepFocus, style, ...rest }: TouchableProps) {

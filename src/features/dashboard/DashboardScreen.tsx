@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { dashboardQuery } from '../../state/dashboard';
+import { memo, useState } from 'react';
+import { dashboardQuery, type Dashboard } from '../../state/dashboard';
 import { useApp, useLearner, useSyncStatus } from '../../state/useApp';
 import { useQuery } from '../../state/useQuery';
 import { useNavigator } from '../../study/routes';
@@ -21,7 +21,6 @@ import { VacationCard } from './VacationCard';
 
 export function DashboardScreen() {
   const { syncing } = useApp();
-  const navigator = useNavigator();
   const { wide } = useLayout();
   const learner = useLearner();
   const busy = useSyncStatus('activity') !== 'idle';
@@ -41,12 +40,6 @@ export function DashboardScreen() {
   const synced = figures
     ? `Synced ${formatAgo(figures.lastSyncAt, figures.now)}`
     : 'Not synced yet';
-  const onVacation = !!learner && learner.vacationStartedAt !== null;
-  const practice = (
-    <Card gap="none">
-      <ListRow label="Practice" icon="practice" onPress={() => navigator.navigate('Practice')} />
-    </Card>
-  );
 
   return (
     <Screen
@@ -70,26 +63,39 @@ export function DashboardScreen() {
       {figures && (
         <>
           <SyncBanners />
-          <Columns
-            left={
-              <>
-                {onVacation ? <VacationCard /> : <ReviewsCard {...figures} />}
-                {!onVacation && (
-                  <LessonsCard count={figures.lessons} main={figures.due.count === 0} />
-                )}
-                {wide && practice}
-              </>
-            }
-            right={
-              <>
-                <LevelUpCard {...figures} />
-                {!onVacation && <HoursCard hours={figures.hours} />}
-                {!wide && practice}
-              </>
-            }
-          />
+          <Cards figures={figures} />
         </>
       )}
     </Screen>
   );
 }
+
+// Memoised, since each upload during a session changes the sync status above, out of sight.
+const Cards = memo(function Cards({ figures }: { figures: Dashboard }) {
+  const navigator = useNavigator();
+  const { wide } = useLayout();
+  const onVacation = figures.learner.vacationStartedAt !== null;
+  const practice = (
+    <Card gap="none">
+      <ListRow label="Practice" icon="practice" onPress={() => navigator.navigate('Practice')} />
+    </Card>
+  );
+  return (
+    <Columns
+      left={
+        <>
+          {onVacation ? <VacationCard /> : <ReviewsCard {...figures} />}
+          {!onVacation && <LessonsCard count={figures.lessons} main={figures.due.count === 0} />}
+          {wide && practice}
+        </>
+      }
+      right={
+        <>
+          <LevelUpCard {...figures} />
+          {!onVacation && <HoursCard hours={figures.hours} />}
+          {!wide && practice}
+        </>
+      }
+    />
+  );
+});

@@ -3,7 +3,7 @@ import { Animated, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Question } from '../../domain/question';
 import { kindOf, type Subject } from '../../domain/subject';
-import { browserProps } from '../../ui/browserProps';
+import { browserProps, KEEP_FOCUS } from '../../ui/browserProps';
 import { ownTouches } from '../../ui/ownTouches';
 import { SubjectGlyph } from '../../ui/SubjectGlyph';
 import { Text } from '../../ui/Text';
@@ -94,7 +94,6 @@ function Clue({ subject, question }: Pick<Props, 'subject' | 'question'>) {
   );
 }
 
-const KEEP_FOCUS = browserProps({ onMouseDown: (event: Event) => event.preventDefault() });
 const NO_BROWSER_GESTURES = browserProps({ touchAction: 'none', userSelect: 'none' }) as
   ViewStyle | undefined;
 

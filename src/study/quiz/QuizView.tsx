@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { facetOf } from '../../domain/question';
@@ -8,7 +8,7 @@ import type { Feedback } from '../../state/quiz/judge';
 import { useApp, useSetting } from '../../state/useApp';
 import { announce } from '../../ui/announce';
 import { Banner } from '../../ui/Banner';
-import { browserProps } from '../../ui/browserProps';
+import { MAIN, SCROLLS_BY_KEYBOARD } from '../../ui/browserProps';
 import { Button } from '../../ui/Button';
 import { KeyboardSafe } from '../../ui/KeyboardSafe';
 import { glyphLabel } from '../../ui/SubjectGlyph';
@@ -36,6 +36,7 @@ import { TypedAnswer } from './TypedAnswer';
 import { useAfterAnswer } from './useAfterAnswer';
 import { useCard } from './useCard';
 import { useLooseKeys } from './useLooseKeys';
+import { useScrollToTop } from './useScrollToTop';
 import { VerdictLine } from './VerdictLine';
 
 /** The card gives way, down to its least, to keep this much in view below it. */
@@ -60,7 +61,7 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
   const { wide, width, height } = useLayout();
   const { top } = useSafeAreaInsets();
   const room = height - top - useKeyboardHeight();
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrolling = useScrollToTop(turn);
   const [drawing, setDrawing] = useState(false);
   const heldSheet = useSheet(false, turn);
 
@@ -80,7 +81,6 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
   useEffect(() => {
     if (question === 'meaning' || question === 'reading')
       announce(`${WANTED[question]} of ${glyphLabel(subject)}`);
-    scroller.current?.scrollTo({ y: 0, animated: false });
   }, [turn, question, subject]);
 
   useLooseKeys(key => {
@@ -141,7 +141,7 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
           onSkip={commands.skip}
         />
         <ScrollView
-          ref={scroller}
+          {...scrolling}
           scrollEnabled={!drawing}
           // A quick stroke could start a bounce before the pad has had scrolling turned off.
           alwaysBounceVertical={!!facet}
@@ -226,12 +226,9 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
   );
 }
 
-const MAIN = browserProps({ role: 'main' });
-const SCROLLS_BY_KEYBOARD = browserProps({ tabIndex: 0 });
-
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flexDirection: 'row', backgroundColor: colors.background },
   quiz: { flex: 1 },
   pane: { flexGrow: 0, flexShrink: 0, outlineOffset: -2 },
-  content: { gap: space.md - 2, paddingTop: space.md },
+  content: { gap: space.md, paddingTop: space.md },
 }));
