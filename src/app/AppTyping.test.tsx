@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { eventually, newJourney, press, see } from '../../testing/phone/journey';
 import { isIos } from '../../testing/phone/platform';
 
+const pause = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
+
 const RADICALS = [1, 2, 3];
 const WORD = 9;
 
@@ -68,4 +70,38 @@ test('a shortcut acts only in an empty field, and letters always type', async ()
   await eventually(() => expect(quiz.field()).toHaveDisplayValue(''));
   await quiz.type('usdw?>');
   expect(quiz.field()).toHaveDisplayValue('usdw?>');
+});
+
+test('an Enter that crosses with moving on by itself does not answer the next card', async () => {
+  const quiz = await reviewing(RADICALS, /^Move on/);
+  const { id, right } = await quiz.answer();
+  await eventually(async () => expect((await quiz.prompt()).id).not.toBe(id));
+  await fireEvent(quiz.field(), 'submitEditing', { nativeEvent: { text: right } });
+  await pause(100);
+  expect(screen.queryByLabelText(/^(Correct|Wrong)$/)).toBeNull();
+  expect(quiz.field()).toHaveDisplayValue('');
+});
+
+test('a key that follows a shortcut at once is all that the next card gets', async () => {
+  const quiz = await reviewing(RADICALS);
+  await quiz.type('>');
+  await see('Skipped');
+  await fireEvent.changeText(quiz.field(), '>f');
+  expect(quiz.field()).toHaveDisplayValue('f');
+});
+
+test('a word pasted later stays whole, though it begins with the last answer', async () => {
+  const quiz = await reviewing(RADICALS);
+  await quiz.answer('fire');
+  await quiz.next();
+  await pause(1100);
+  await fireEvent.changeText(quiz.field(), 'fireworks');
+  expect(quiz.field()).toHaveDisplayValue('fireworks');
+});
+
+test('on a marked card the key pressed is the command, whatever marks the answer holds', async () => {
+  const quiz = await reviewing(RADICALS);
+  await quiz.answer('why?');
+  await quiz.type('<');
+  await eventually(() => expect(screen.queryByLabelText('Wrong')).toBeNull());
 });

@@ -5,7 +5,7 @@ import { JAPANESE_FONT } from '../../ui/japanese';
 import type { TextFieldHandle } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme';
 import { TARGET } from '../../ui/tokens';
-import { ANSWER_FONT_SIZE, ANSWER_LABEL, type AnswerInputProps } from './answerInputProps';
+import { ANSWER_LABEL, type AnswerInputProps } from './answerInputProps';
 
 // Rewriting text under a keyboard's composition doubles letters, and these keyboards never compose.
 const PLAIN_KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
@@ -39,7 +39,7 @@ export function AnswerInput(props: AnswerInputProps) {
       importantForAutofill="no"
       disableFullscreenUI
       maxFontSizeMultiplier={1.5}
-      style={[styles.input, { color }]}
+      style={[styles.input, { color, fontSize: props.fontSize }]}
     />
   );
 }
@@ -50,7 +50,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: TARGET,
     padding: 0,
-    fontSize: ANSWER_FONT_SIZE,
     textAlign: 'center',
   },
 });

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef } from 'react';
 import { kanaBeforeCaret } from '../../domain/kana/kanaBeforeCaret';
 import { JAPANESE_FONT } from '../../ui/japanese';
 import { TARGET } from '../../ui/tokens';
-import { ANSWER_FONT_SIZE, ANSWER_LABEL, type AnswerInputProps } from './answerInputProps';
+import { ANSWER_LABEL, type AnswerInputProps } from './answerInputProps';
 
 /** Safari ends a composition before it reports the Enter that ended it, but with this code. */
 const COMPOSING_KEY_CODE = 229;
@@ -70,7 +70,7 @@ export function AnswerInput(props: AnswerInputProps) {
         background: 'none',
         color,
         fontFamily: JAPANESE_FONT.fontFamily,
-        fontSize: ANSWER_FONT_SIZE,
+        fontSize: props.fontSize,
         textAlign: 'center',
       }}
     />

@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
 import { space } from '../../ui/tokens';
-import { COMMAND_LABELS, type Commands } from './shortcuts';
+import { COMMAND_LABELS, type Command, type Commands } from './shortcuts';
+import { useDoubleTap } from './useDoubleTap';
 
 const IN_ORDER = ['undo', 'countAsWrong', 'addSynonym', 'details', 'skip'] as const;
 
@@ -16,6 +17,12 @@ export function QuizActions({
   quiet: boolean;
   detailsOpen: boolean;
 }) {
+  const isSecondTap = useDoubleTap();
+  function press(command: Command) {
+    // The first tap may have brought another card, with its Skip under the finger.
+    if (isSecondTap() && command === 'skip') return;
+    commands[command]?.();
+  }
   return (
     <Row wrap justify="center">
       {IN_ORDER.filter(command => commands[command]).map(command => (
@@ -27,7 +34,7 @@ export function QuizActions({
           grow={!quiet}
           keepFocus
           {...(command === 'details' && { 'aria-expanded': detailsOpen })}
-          onPress={commands[command]}
+          onPress={() => press(command)}
           style={quiet ? styles.quiet : styles.tight}
         />
       ))}

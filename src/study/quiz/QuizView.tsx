@@ -3,7 +3,7 @@ import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { facetOf } from '../../domain/question';
 import type { Prompt, Session } from '../../domain/session/session';
-import type { Subject } from '../../domain/subject';
+import { kindOf, type Subject } from '../../domain/subject';
 import type { Feedback } from '../../state/quiz/judge';
 import { useApp, useSetting } from '../../state/useApp';
 import { announce } from '../../ui/announce';
@@ -13,7 +13,7 @@ import { Button } from '../../ui/Button';
 import { KeyboardSafe } from '../../ui/KeyboardSafe';
 import { glyphLabel } from '../../ui/SubjectGlyph';
 import { Text } from '../../ui/Text';
-import { makeStyles } from '../../ui/theme';
+import { makeStyles, useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useContentStyle } from '../../ui/useContentStyle';
 import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
@@ -57,6 +57,7 @@ interface Props {
 export function QuizView({ session, prompt, subject, turn, feedback, saveFailed, onLeave }: Props) {
   const { quiz } = useApp();
   const styles = useStyles();
+  const { fills } = useTheme();
   const content = useContentStyle();
   const { wide, width, height } = useLayout();
   const { top } = useSafeAreaInsets();
@@ -97,6 +98,8 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
     Math.min(needsRoom ? CARD.reading : CARD.most, room - CARD.keptBelow),
   );
   const paneWidth = wide ? Math.round(width * PANE_SHARE) : 0;
+  // The status bar's white text runs on over the pane, and needs the card's colour behind it.
+  const underStatusBar = { height: top, backgroundColor: fills[kindOf(subject.type)] };
   const details = open.details && (
     <>
       {feedback?.diagnosis && <Banner icon="hint" message={feedback.diagnosis} />}
@@ -125,6 +128,7 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
 
   return (
     <KeyboardSafe {...MAIN} style={styles.screen}>
+      {wide && <View style={[styles.strip, underStatusBar]} />}
       <View style={styles.quiz}>
         <PromptCard
           subject={subject}
@@ -207,8 +211,8 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
           scrollEnabled={!drawing}
           alwaysBounceVertical={!pad}
           keyboardShouldPersistTaps="handled"
-          style={[styles.pane, { width: paneWidth }]}
-          contentContainerStyle={[content, styles.content, { paddingTop: top + space.lg }]}
+          style={[styles.pane, { width: paneWidth, marginTop: top }]}
+          contentContainerStyle={[content, styles.content, styles.inPane]}
         >
           {pad || details || <ShortcutsCard selfGraded={selfGraded} />}
         </ScrollView>
@@ -228,7 +232,9 @@ export function QuizView({ session, prompt, subject, turn, feedback, saveFailed,
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flexDirection: 'row', backgroundColor: colors.background },
+  strip: { position: 'absolute', top: 0, left: 0, right: 0 },
   quiz: { flex: 1 },
   pane: { flexGrow: 0, flexShrink: 0, outlineOffset: -2 },
   content: { gap: space.md, paddingTop: space.md },
+  inPane: { paddingTop: space.lg },
 }));

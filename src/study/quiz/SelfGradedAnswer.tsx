@@ -5,6 +5,7 @@ import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useAlert } from '../../ui/useAlert';
+import { useDoubleTap } from './useDoubleTap';
 import { useLooseKeys } from './useLooseKeys';
 
 interface Props {
@@ -22,6 +23,7 @@ export function SelfGradedAnswer({ turn, facet, subject, revealed, onReveal }: P
     .filter(answer => answer.accepted)
     .map(answer => answer.text)
     .join(facet === 'meaning' ? ', ' : '、');
+  const isSecondTap = useDoubleTap();
   const alert = useAlert(revealed ? answers : null);
 
   function grade(right: boolean) {
@@ -31,6 +33,7 @@ export function SelfGradedAnswer({ turn, facet, subject, revealed, onReveal }: P
 
   useLooseKeys(key => {
     const isGo = key === 'Enter' || key === ' ';
+    if (isGo && isSecondTap()) return true;
     if (!revealed && isGo) onReveal();
     else if (revealed && (isGo || key === '1' || key === '2')) grade(key !== '1');
     else return false;

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { Platform } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -8,12 +9,11 @@ import { COMMAND_LABELS, SHORTCUTS } from './shortcuts';
 
 const MARKS = Object.entries(SHORTCUTS).map(([key, command]) => [key, COMMAND_LABELS[command]]);
 const TYPED = [['Enter', 'Submit, then move on'], ...MARKS];
-const SELF_GRADED = [
-  ['Enter', 'Show the answer'],
-  ['1', 'I was wrong'],
-  ['2', 'I was right'],
-  ...MARKS,
-];
+const SELF_GRADED =
+  Platform.OS === 'web'
+    ? [['Enter', 'Show the answer'], ['1', 'I was wrong'], ['2', 'I was right'], ...MARKS]
+    : // A phone hears keys only through a text field, and this card has none.
+      [['Tab', 'Move between the buttons']];
 
 /** Fills the second pane until details are asked for. */
 export const ShortcutsCard = memo(function ShortcutsCard({ selfGraded }: { selfGraded: boolean }) {

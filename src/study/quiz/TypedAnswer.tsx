@@ -9,14 +9,15 @@ import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { makeStyles, useTheme } from '../../ui/theme';
 import { radius, space, TARGET } from '../../ui/tokens';
+import { useLayout } from '../../ui/useLayout';
+import { answerFontSize } from './answerFontSize';
 import { AnswerInput } from './AnswerInput';
 import { commandFor, type Commands } from './shortcuts';
+import { useDoubleTap } from './useDoubleTap';
 import { useDraft } from './useDraft';
+import { useLeftover } from './useLeftover';
 import { useLooseKeys } from './useLooseKeys';
 import { useShake } from './useShake';
-
-/** A second press sooner than this is the same tap, and must not carry off the mark unseen. */
-const DOUBLE_TAP_MS = 250;
 
 const LOOKS = {
   correct: { tone: 'correct', icon: 'check', label: 'Correct' },
@@ -40,14 +41,16 @@ export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props)
   const { colors } = useTheme();
   const japaneseKeyboard = useSetting('japaneseKeyboard');
   const input = useRef<{ focus(): void }>(null);
-  const pressedAt = useRef(0);
-  const { draft, isLeaving, write, moveOn, withoutLeftover } = useDraft(turn);
+  const isSecondTap = useDoubleTap();
+  const { width } = useLayout();
+  const { draft, isLeaving, write, moveOn } = useDraft(turn);
 
   const verdict = feedback?.verdict.verdict;
   const look = verdict && verdict !== 'retry' ? LOOKS[verdict] : null;
   const convert = facet === 'reading' && !japaneseKeyboard && !look;
   const drafted = draft?.early && convert ? kanaAsTyped(draft.text) : (draft?.text ?? '');
   const text = look && feedback && (draft?.turn ?? turn) === turn ? feedback.typed : drafted;
+  const leftover = useLeftover(turn, text);
   const shake = useShake(verdict === 'retry' ? feedback : null);
 
   const inView = useIsFocused() && !covered;
@@ -64,18 +67,18 @@ export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props)
   useEffect(() => obeyEarlyShortcut(), [turn]);
 
   function enter(typed: string) {
-    if (isLeaving()) void quiz.submit(turn + 1, typed);
-    else void (look ? moveOn(text) : quiz.submit(turn, typed));
+    // A card that has yet to be seen cannot be answered. The keys wait for it in the field.
+    if (isLeaving()) return;
+    if (!look) return void quiz.submit(turn, typed);
+    leftover.leave();
+    void moveOn(text).then(moved => moved || leftover.stay());
   }
 
   function change(next: string) {
     if (isLeaving()) return write(next);
     if (look) {
       // A marked answer cannot be edited, so a key is a command. Deleting is Undo.
-      const added =
-        next.length === text.length + 1
-          ? [...next].find(key => commandFor(key, commands))
-          : undefined;
+      const added = next.split('').find((key, index) => key !== text[index]);
       return (next.length < text.length ? commands.undo : commandFor(added ?? '', commands))?.();
     }
     const command = text === '' ? commandFor(next, commands) : undefined;
@@ -84,8 +87,8 @@ export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props)
   }
 
   function press() {
-    if (look && Date.now() - pressedAt.current < DOUBLE_TAP_MS) return;
-    pressedAt.current = Date.now();
+    // It would carry off the mark unseen.
+    if (isSecondTap() && look) return;
     enter(text);
   }
 
@@ -111,10 +114,11 @@ export function TypedAnswer({ turn, facet, feedback, commands, covered }: Props)
         value={text}
         placeholder={facet === 'reading' ? 'かな' : 'English'}
         color={colors[look?.tone ?? 'ink']}
+        fontSize={answerFontSize(text, width)}
         japanese={facet === 'reading'}
         convert={convert}
         anyKeyboard={japaneseKeyboard}
-        withoutLeftover={withoutLeftover}
+        withoutLeftover={leftover.strip}
         onChange={change}
         onSubmit={enter}
       />

@@ -5,6 +5,7 @@ export interface AnswerInputProps {
   value: string;
   placeholder: string;
   color: string;
+  fontSize: number;
   /** Whether the answer wanted is Japanese. */
   japanese: boolean;
   /** Turns romaji into kana as it is typed. */
@@ -19,4 +20,3 @@ export interface AnswerInputProps {
 }
 
 export const ANSWER_LABEL = 'Your answer';
-export const ANSWER_FONT_SIZE = 22;

@@ -56,6 +56,17 @@ test('a double Enter moves on once, and never offers the last answer to the next
   expect(screen.queryByLabelText(/^(Correct|Wrong)$/)).toBeNull();
 });
 
+test('Enter cannot answer a card that has yet to appear', async () => {
+  const { quiz, enter, nextCard } = await whileSaving('reading');
+  await enter();
+  await quiz.type('zzz');
+  await enter();
+  await nextCard();
+  await quiz.type('z');
+  expect(quiz.field().props.value).toBe('zzzz');
+  expect(screen.queryByLabelText(/^(Correct|Wrong)$/)).toBeNull();
+});
+
 test('a shortcut pressed before the next card appears is obeyed', async () => {
   const { quiz, enter, save } = await whileSaving('meaning');
   await enter();

@@ -12,9 +12,8 @@ interface Draft {
 export function useDraft(turn: number) {
   const { quiz } = useApp();
   const [draft, setDraft] = useState<Draft>({ turn, text: '' });
-  // Refs, since a phone can report several keys between two renders.
+  // A ref, since a phone can report several keys between two renders.
   const turnLeft = useRef<number>(null);
-  const leftover = useRef<{ answer: string; field: string }>(null);
 
   const isLeaving = () => turnLeft.current === turn;
 
@@ -26,24 +25,15 @@ export function useDraft(turn: number) {
     write: (text: string) =>
       setDraft(isLeaving() ? { turn: turn + 1, text, early: true } : { turn, text }),
 
+    /** False if a save failed, and the card stays. */
     async moveOn(answer: string) {
       turnLeft.current = turn;
-      leftover.current = { answer, field: answer };
       setDraft({ turn: turn + 1, text: '', early: true });
       await quiz.moveOn(turn);
-      if (quiz.store.getState().turn !== turn) return;
-      // A save failed, and the card stays.
-      turnLeft.current = leftover.current = null;
+      if (quiz.store.getState().turn !== turn) return true;
+      turnLeft.current = null;
       setDraft({ turn, text: answer });
-    },
-
-    /** A phone's field cannot be emptied while keys keep coming: they follow the last answer. */
-    withoutLeftover(field: string, after: 'key' | 'submit') {
-      const left = leftover.current;
-      const isStale =
-        left && field.startsWith(left.field) && (after === 'submit' || field !== left.field);
-      leftover.current = isStale ? { ...left, field } : null;
-      return isStale ? field.slice(left.answer.length) : field;
+      return false;
     },
   };
 }
