@@ -155,6 +155,36 @@ test('a double tap on the button marks once, and leaves the mark in view', async
   await expect(quiz.field).toBeFocused();
 });
 
+test('a double tap on Skip skips one card', async ({ page, standIn, account }) => {
+  const quiz = await review({ page, standIn, account }, [1, 2]);
+  const { id } = await quiz.prompt();
+  await button(page, 'Skip').dblclick({ delay: 20 });
+  await shown(page, 'Skipped').waitFor();
+  expect((await quiz.answer()).id).not.toBe(id);
+});
+
+test('a note being typed in a review outlasts turning the device', async ({
+  page,
+  standIn,
+  account,
+}) => {
+  const quiz = await review({ page, standIn, account }, RADICALS);
+  const { id } = await quiz.answer();
+  await button(page, 'Details').click();
+  await button(page, 'Add note on the meaning').click();
+  await page.getByRole('textbox', { name: 'Your note' }).fill('flat as a table');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await button(page, 'Save').click();
+  await expect.poll(() => account.studyMaterial(id)?.data.meaning_note).toBe('flat as a table');
+});
+
+test('a long answer is all in view on a small phone', async ({ page, standIn, account }) => {
+  const quiz = await review({ page, standIn, account }, RADICALS);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await quiz.field.fill('to be in time for a train');
+  expect(await quiz.field.evaluate(field => field.scrollWidth - field.clientWidth)).toBe(0);
+});
+
 test('with the keyboard up on a small phone, the prompt, the field and Undo are in view', async ({
   page,
   standIn,
@@ -189,7 +219,8 @@ test('a self-graded review reveals the answer and takes the learner’s word', a
   await button(page, 'I was wrong').click();
   await expect(button(page, 'Show answer')).toBeVisible();
   await expect(button(page, 'Undo')).toBeVisible();
-  await page.keyboard.press('Enter');
+  // The second press of a pair must not grade an answer that has not been read.
+  await page.keyboard.type('\n\n');
   await button(page, 'I was right').click();
   await expect.poll(() => missesSent(account)).toBe(1);
 });

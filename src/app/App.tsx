@@ -6,6 +6,7 @@ import type { App as RunningApp } from '../state/app';
 import type { Config } from '../state/ground';
 import { redoReminders } from '../state/reminders';
 import { AppContext, useApp, useSetting } from '../state/useApp';
+import { DialogHost } from '../ui/DialogHost';
 import { RadicalImageProvider } from '../ui/RadicalImageProvider';
 import { ThemeProvider } from '../ui/theme';
 import { ToastProvider } from '../ui/Toast';
@@ -62,7 +63,9 @@ function Running() {
     <ThemeProvider appearance={useSetting('theme')}>
       <ToastProvider>
         <RadicalImageProvider value={app.device.files.image}>
-          <Navigation />
+          <DialogHost>
+            <Navigation />
+          </DialogHost>
         </RadicalImageProvider>
       </ToastProvider>
     </ThemeProvider>

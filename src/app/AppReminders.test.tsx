@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { eventually, newJourney, press, see } from '../../testing/phone/journey';
+import { eventually, newJourney, press, see, tapSubject } from '../../testing/phone/journey';
 import { phone } from '../../testing/phone/phone';
 import { floorToHour, HOUR } from '../domain/time';
 
@@ -59,6 +59,19 @@ test('a tap during a session leaves the card and what was typed', async () => {
   await eventually(() => expect(titles()).toHaveLength(1));
   expect(await quiz.prompt()).toEqual(asked);
   expect(quiz.field()).toHaveDisplayValue('half');
+});
+
+test('a tap while reading a lesson stays on it', async () => {
+  const { account } = await withReminder();
+  account.arrange({ lessons: [4] });
+  await press('Dashboard', 'tab');
+  await press('Refresh');
+  await press('Pick lessons');
+  await tapSubject(4);
+  await press('Start 1 lesson');
+  await screen.findByTestId(/^lesson-/);
+  await tapFromBackground();
+  expect(screen.getByTestId(/^lesson-/)).toBeOnTheScreen();
 });
 
 test('leaving the app in the middle of a session counts out what was answered', async () => {

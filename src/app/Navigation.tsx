@@ -35,11 +35,13 @@ const Stack = createNativeStackNavigator<Routes>();
 const TITLE = { formatter: () => 'Kanji Vocabulary Study' };
 /** These screens open with a subject's colour, and so with white text, in both themes. */
 const ON_FILL = { statusBarStyle: 'light' } as const;
-/** A swipe from the edge would close a session by accident, or be a stroke of a kanji. */
+/** A swipe from the edge would lose a session or typed text, or be a stroke of a kanji. */
 const NO_SWIPE = { gestureEnabled: false };
+/** Leaving these loses something, so a tap on a reminder does not. */
+const AT_WORK: string[] = ['Quiz', 'Lesson', 'Write', 'ReplaceToken'] satisfies (keyof Routes)[];
 
 export function Navigation() {
-  const { account, device, quiz } = useApp();
+  const { account, device } = useApp();
   const connected = useStore(account.store, state => state.connected);
   const { scheme, colors } = useTheme();
   const reducedMotion = useReducedMotion();
@@ -49,10 +51,10 @@ export function Navigation() {
   useEffect(() => {
     if (!ready || !connected) return;
     return device.reminders.onOpened(() => {
-      if (!quiz.store.getState().session)
-        navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
+      const isAtWork = navigation.getRootState()?.routes.some(({ name }) => AT_WORK.includes(name));
+      if (!isAtWork) navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
     });
-  }, [ready, connected, device, quiz, navigation]);
+  }, [ready, connected, device, navigation]);
 
   useEffect(() => (ready ? followHistory(navigation) : undefined), [ready, navigation]);
 
@@ -96,7 +98,7 @@ export function Navigation() {
             <Stack.Screen name="LevelGrid" component={LevelGridScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="ReplaceToken" component={ReplaceTokenScreen} />
+            <Stack.Screen name="ReplaceToken" component={ReplaceTokenScreen} options={NO_SWIPE} />
           </>
         ) : (
           <Stack.Screen name="Connect" component={ConnectScreen} />

@@ -13,7 +13,8 @@ export function ReplaceTokenScreen() {
   const toast = useToast();
   const [typed, setTyped] = useState(false);
   const [leaving, setLeaving] = useState(false);
-  useBackButton(typed ? () => setLeaving(true) : undefined);
+  const askFirst = typed ? () => setLeaving(true) : undefined;
+  useBackButton(askFirst);
 
   function finish() {
     toast('Token replaced');
@@ -22,7 +23,7 @@ export function ReplaceTokenScreen() {
   }
 
   return (
-    <Screen title="Replace token" onBack={navigator.goBack}>
+    <Screen title="Replace token" onBack={askFirst ?? navigator.goBack}>
       <Text tone="muted">A new token for the same account keeps your unsent work and history.</Text>
       <TokenForm onConnected={finish} onType={text => setTyped(text.trim() !== '')} />
       {leaving && <Dialog {...askToDiscard(navigator.goBack, () => setLeaving(false))} />}

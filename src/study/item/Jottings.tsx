@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_NOTE_LENGTH } from '../../domain/studyMaterial';
@@ -7,6 +6,7 @@ import { removeSynonym, setNote } from '../../state/jottings';
 import { useApp } from '../../state/useApp';
 import { IconButton } from '../../ui/Button';
 import { AddChip, RemovableChip } from '../../ui/Chip';
+import { useShowDialog } from '../../ui/DialogHost';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
@@ -29,13 +29,28 @@ export function Jottings({ subject, facet, note, synonyms }: Props) {
   const app = useApp();
   const toast = useToast();
   const styles = useStyles();
-  const [editing, setEditing] = useState<'synonym' | 'note' | null>(null);
-  const close = () => setEditing(null);
+  const show = useShowDialog();
   // An edit is a write, and practice sends none.
   const readOnly = useStore(
     app.quiz.store,
     quiz => quiz.session?.plan.policy.purpose === 'practice',
   );
+
+  const addSynonym = () => show(close => <AddSynonymDialog subject={subject} onClose={close} />);
+  const editNote = () =>
+    show(close => (
+      <TextDialog
+        title={facet === 'meaning' ? 'Meaning note' : 'Reading note'}
+        initialText={note ?? ''}
+        field={text => ({
+          label: 'Your note',
+          multiline: true,
+          hint: `${[...text.trim()].length} of ${MAX_NOTE_LENGTH} characters`,
+        })}
+        save={text => setNote(app, subject.id, facet, text)}
+        onClose={close}
+      />
+    ));
 
   async function remove(synonym: string) {
     toast((await removeSynonym(app, subject.id, synonym)) ?? `Removed “${synonym}”`);
@@ -52,13 +67,7 @@ export function Jottings({ subject, facet, note, synonyms }: Props) {
             </Text>
             <Text selectable>{note}</Text>
           </View>
-          {!readOnly && (
-            <IconButton
-              icon="edit"
-              label={`Edit ${facet} note`}
-              onPress={() => setEditing('note')}
-            />
-          )}
+          {!readOnly && <IconButton icon="edit" label={`Edit ${facet} note`} onPress={editNote} />}
         </Row>
       ) : null}
       {readOnly && !!synonyms?.length && (
@@ -69,29 +78,11 @@ export function Jottings({ subject, facet, note, synonyms }: Props) {
           {synonyms?.map(synonym => (
             <RemovableChip key={synonym} label={synonym} onRemove={() => void remove(synonym)} />
           ))}
-          {synonyms && <AddChip label="Add synonym" onPress={() => setEditing('synonym')} />}
+          {synonyms && <AddChip label="Add synonym" onPress={addSynonym} />}
           {note === '' && (
-            <AddChip
-              label="Add note"
-              aria-label={`Add note on the ${facet}`}
-              onPress={() => setEditing('note')}
-            />
+            <AddChip label="Add note" aria-label={`Add note on the ${facet}`} onPress={editNote} />
           )}
         </Row>
-      )}
-      {editing === 'synonym' && <AddSynonymDialog subject={subject} onClose={close} />}
-      {editing === 'note' && (
-        <TextDialog
-          title={facet === 'meaning' ? 'Meaning note' : 'Reading note'}
-          initialText={note ?? ''}
-          field={text => ({
-            label: 'Your note',
-            multiline: true,
-            hint: `${[...text.trim()].length} of ${MAX_NOTE_LENGTH} characters`,
-          })}
-          save={text => setNote(app, subject.id, facet, text)}
-          onClose={close}
-        />
       )}
     </Stack>
   );
