@@ -10,6 +10,7 @@ import { createMinutes } from '../state/minutes';
 import { createQuiz } from '../state/quiz/quiz';
 import { fetchRecordingsAhead } from '../state/recordingsAhead';
 import { createReminderStatus, keepReminders } from '../state/reminders';
+import { finishCutShortQuiz } from '../state/sessions';
 import { createSettings } from '../state/settings';
 import { createSyncing } from '../state/syncing';
 import { readLearner, readSettings } from '../storage/account';
@@ -48,7 +49,10 @@ export function runApp(app: App): () => Promise<void> {
   const quietly = (task: Promise<unknown>) => void task.catch(() => {});
 
   minutes.tick();
-  const stopWatching = storage.watch(['synced'], () => quietly(cacheImages(app)));
+  const stopWatching = storage.watch(['synced'], () => {
+    quietly(cacheImages(app));
+    quietly(finishCutShortQuiz(app));
+  });
   const stopFetchingAhead = fetchRecordingsAhead(app);
   const stopReminding = keepReminders(app);
   const stopReleasing = releaseLeftovers(app);

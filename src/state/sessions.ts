@@ -1,9 +1,11 @@
-import { planLessonQuiz, planReviews, type Candidate } from '../domain/session/plans';
+import { matching, planLessonQuiz, planReviews, type Candidate } from '../domain/session/plans';
+import { lessonResults } from '../domain/session/results';
 import { everything, type ReviewSetup } from '../domain/session/reviewSetup';
-import { remainingCount, type Session } from '../domain/session/session';
+import { remainingCount, type Card, type Session } from '../domain/session/session';
 import { begin, resume } from '../domain/session/steps';
+import { enqueue } from '../storage/outbox';
 import { readDue, readLessons, readSrsSystems } from '../storage/schedule';
-import { readSession } from '../storage/sessions';
+import { dropProgress, readSession } from '../storage/sessions';
 import type { App } from './app';
 import { findUnshowable } from './images';
 import type { Query } from './query';
@@ -45,7 +47,7 @@ export async function startReviews(app: App, setup?: ReviewSetup): Promise<Openi
   ]);
   const chosen = setup ?? everything(app.settings.store.getState().defaultSort);
   const level = app.account.store.getState().learner?.level ?? 1;
-  return openSession(app, due, showable =>
+  return openSession(app, matching(due, chosen, level), showable =>
     begin(planReviews(showable, chosen, { level, now, srsSystems, seed: now })),
   );
 }
@@ -65,11 +67,9 @@ export async function startLessonQuiz(
 
 export async function resumeSession(app: App, purpose: Resumable): Promise<Opening> {
   const saved = await readSession(app.storage, purpose);
-  return openSession(
-    app,
-    await readOpen(app, purpose),
-    showable => saved && narrow(saved, showable),
-  );
+  const planned = new Set(saved?.plan.cards.map(card => card.subjectId));
+  const open = (await readOpen(app, purpose)).filter(item => planned.has(item.subjectId));
+  return openSession(app, open, showable => saved && narrow(saved, showable));
 }
 
 /** How many items a saved session would have left. 0: there is none to resume. */
@@ -81,19 +81,41 @@ export const resumableQuery: Query<number, [purpose: Resumable]> = {
   },
 };
 
+/** Starts what a saved lesson quiz had finished, once the rest of its batch has gone elsewhere. */
+export async function finishCutShortQuiz(app: App): Promise<void> {
+  const saved = await readSession(app.storage, 'lesson');
+  if (!saved) return;
+  const waiting = await readOpen(app, 'lesson');
+  if (remainingCount(narrow(saved, waiting)) > 0) return;
+  const isWaiting = isAmong(waiting);
+  const starts = lessonResults(saved)
+    .filter(({ subjectId, work }) => isWaiting({ subjectId, ticket: work.ticket }))
+    .map(({ subjectId, work }) => enqueue(subjectId, work, app.clock.now()));
+  // A quiz on screen finishes by itself.
+  const running = app.quiz.store.getState().session?.plan.policy.purpose === 'lesson';
+  if (starts.length === 0 || running) return;
+  await app.storage.write(starts, dropProgress('lesson'));
+  void app.syncing.upload();
+}
+
 function readOpen({ storage, clock }: App, purpose: Resumable): Promise<Candidate[]> {
   return purpose === 'review' ? readDue(storage, clock.now()) : readLessons(storage);
 }
 
-/** A saved session, less what is no longer the very review or lesson that it was. */
+/** A saved session, less what is no longer open. */
 function narrow(saved: Pick<Session, 'plan' | 'progress'>, open: Candidate[]): Session {
+  return resume(saved, isAmong(open));
+}
+
+/** Whether a card is still the very review or lesson that it was. */
+function isAmong(open: Candidate[]) {
   const tickets = new Map(open.map(({ subjectId, ticket }) => [subjectId, ticket]));
-  return resume(saved, ({ subjectId, ticket }) => {
+  return ({ subjectId, ticket }: Pick<Card, 'subjectId' | 'ticket'>) => {
     const current = tickets.get(subjectId);
     return (
       !!current &&
       current.availableAt === ticket?.availableAt &&
       current.unlockedAt === ticket.unlockedAt
     );
-  });
+  };
 }

@@ -24,7 +24,7 @@ export function resultsOf(session: Session): Result[] {
 }
 
 /** A start for each item of a lesson quiz that has been answered rightly. */
-export function lessonResults({ plan, progress }: Session): Result[] {
+export function lessonResults({ plan, progress }: Pick<Session, 'plan' | 'progress'>): Result[] {
   return plan.cards.flatMap(({ subjectId, ticket }) =>
     ticket && progress.finished.some(item => item.subjectId === subjectId)
       ? { subjectId, work: { kind: 'lesson', ticket } }

@@ -1,5 +1,6 @@
 import { answer, finishSession, moveOn, onScreen } from '../../../testing/studying';
 import { createWorld, type World } from '../../../testing/world';
+import { everything } from '../../domain/session/reviewSetup';
 import { DAY } from '../../domain/time';
 import { resumableQuery, resumeSession, startLessonQuiz, startReviews } from '../sessions';
 
@@ -201,4 +202,29 @@ test('a lesson batch is started only once all of it is answered, and its misses 
   await world.clock.idle();
   expect(world.account.ledger().map(entry => entry.kind)).toEqual(['start', 'start']);
   expect([1, 2].map(id => world.account.assignment(id)!.data.srs_stage)).toEqual([1, 1]);
+});
+
+test('a lesson quiz left half-way keeps what it finished when the rest is started elsewhere', async () => {
+  const world = createWorld();
+  const app = await world.connect();
+  await startLessonQuiz(app, [1, 2], []);
+  const { subjectId } = await answer(app);
+  await app.quiz.leave();
+  await world.sync();
+  expect(await uploaded(world)).toEqual([]);
+
+  world.account.startLesson(3 - subjectId);
+  await world.sync();
+  await world.sync();
+  expect((await uploaded(world)).map(([id]) => id)).toEqual([3 - subjectId, subjectId]);
+});
+
+test('a radical that the filter leaves out is not reported as held back', async () => {
+  const world = await reviewing([KANJI, IMAGE_RADICAL]);
+  world.cachedFiles.clear();
+  world.online = false;
+  const kanjiOnly = { ...everything('random'), kinds: ['kanji' as const] };
+  expect(await startReviews(world.app, kanjiOnly)).toEqual({ started: true, heldBack: 0 });
+  await answer(world.app);
+  expect(await resumeSession(world.app, 'review')).toEqual({ started: true, heldBack: 0 });
 });
