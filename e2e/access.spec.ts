@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { TOURIST, TOURS } from './support/tour';
 
@@ -37,8 +37,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
           for (const colorScheme of ['dark', 'light'] as const) {
             await page.emulateMedia({ colorScheme });
             await page.evaluate(() => new Promise(requestAnimationFrame));
-            const { violations } = await new AxeBuilder({ page }).analyze();
-            expect.soft(violations, `${stop}, ${colorScheme}`).toEqual([]);
+            expect.soft(await violationsOn(page), `${stop}, ${colorScheme}`).toEqual([]);
           }
           expect.soft(await misfits(page), stop).toEqual([]);
         });

@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { sampleCourse } from '../stand-in/course/sampleCourse';
 import type { StandIn } from '../stand-in/standIn';
 import { connect, savedForOffline } from './support/actions';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, idOf, quizOn, shown } from './support/quiz';
 import { listenTo } from './support/sound';
@@ -31,7 +31,7 @@ test('a kanji shows its standing, and its strokes play, step and replay', async 
   await expect(item).toContainText('Guru 1 · review due now');
   await expect(item).toContainText('Meaning 50%');
   await expect(item).toContainText('Stroke 12 of 12');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
 
   await button(page, 'Previous stroke').click();
   await expect(item).toContainText('Stroke 11 of 12');

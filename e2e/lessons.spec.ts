@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { smallCourse } from '../stand-in/smallCourse';
 import { connect, savedForOffline } from './support/actions';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, quizOn, shown } from './support/quiz';
 
@@ -30,7 +30,7 @@ test('picked lessons run in batches, and each batch is started on the service', 
   await button(page, 'Select all: level 1 vocabulary').click();
   await page.getByRole('textbox', { name: 'Batch size' }).fill('2');
   await expect(shown(page, /^Adds about \d+ reviews in the next 7 days$/)).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
   await button(page, 'Start 3 lessons').click();
 
   await expect(page.getByTestId(`lesson-${WORDS[0]}`)).toContainText('Lesson 1 of 2');

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { STROKE_BOX } from '../src/domain/strokes/measureStroke';
 import { tracePath } from '../src/domain/strokes/tracePath';
@@ -6,6 +5,7 @@ import { sampleCourse } from '../stand-in/course/sampleCourse';
 import type { StandIn } from '../stand-in/standIn';
 import { readKanjiVg } from '../tools/data/kanjivg';
 import { connect, savedForOffline } from './support/actions';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, idOf, quizOn, shown } from './support/quiz';
 import { listenTo } from './support/sound';
@@ -22,8 +22,7 @@ let kanjiVg: Map<string, string[]> | undefined;
 const strokesOf = (character: string) =>
   (kanjiVg ??= new Map(readKanjiVg())).get(character)!.map(tracePath);
 const burned = (ids: number[]) => ids.map(subjectId => ({ subjectId, stage: 9 }));
-const expectAccessible = async (page: Page) =>
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+const expectAccessible = async (page: Page) => expect(await violationsOn(page)).toEqual([]);
 
 async function draw(page: Page, lines: Line[], by: 'touch' | 'mouse') {
   const pad = page.getByTestId('writing-pad');

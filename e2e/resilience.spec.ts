@@ -1,4 +1,5 @@
 import { connect, savedForOffline } from './support/actions';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, quizOn, shown } from './support/quiz';
 
@@ -53,6 +54,7 @@ test('a second tab waits, and can take over', async ({ page, context, account })
   await button(second, 'Use here').click();
   await expect(shown(second, 'Level 1')).toBeVisible();
   await expect(button(page, 'Use here')).toBeVisible();
+  expect(await violationsOn(page)).toEqual([]);
 });
 
 test('an image-only radical is shown offline, though its host allows no reading', async ({
@@ -98,6 +100,7 @@ test('a screen that throws offers a way back, and another try', async ({ page, a
 
   await button(page, /^Sync status/).click();
   await expect(broken).toBeVisible();
+  expect(await violationsOn(page)).toEqual([]);
   await button(page, 'Back').click();
   await button(page, /^Sync status/).click();
   await expect(broken).toBeVisible();

@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { version } from '../package.json';
 import type { Account, StandIn } from '../stand-in/standIn';
 import { connect } from './support/actions';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, quizOn, shown } from './support/quiz';
 import type { Interceptor } from './support/servers';
@@ -38,7 +38,7 @@ test('settings are kept, and About gives the version and credits', async ({ page
   await page.getByRole('radio', { name: 'Oldest due first' }).click();
   await button(page, 'Increase sentence speed').click();
   await page.getByRole('switch', { name: 'Japanese keyboard' }).click();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
 
   await page.reload();
   await tab(page, 'Settings');

@@ -33,7 +33,7 @@ async function arrive({ page, account }: Scene) {
   await expect(shown(page, /^Synced /)).toBeVisible({ timeout: 60_000 });
 }
 
-/** Each begins on a blank page. Together they pass through every screen and dialog. */
+/** Each begins on a blank page. Together they pass through every screen, and most states. */
 export const TOURS = {
   async account(scene, visit) {
     const { page } = scene;
@@ -66,6 +66,11 @@ export const TOURS = {
       await visit(name);
       await back(page);
     }
+    await button(page, 'Replace token').click();
+    await page.getByLabel('API token', { exact: true }).fill('half a token');
+    await back(page);
+    await button(page, 'Keep editing').waitFor();
+    await visit('discard');
   },
 
   async progress(scene, visit) {
@@ -88,6 +93,10 @@ export const TOURS = {
     await visit('progress');
     await detour('stage-list', /^Guru \d+ items$/, /^Level \d · Guru/);
     await detour('level-grid', 'Browse levels', /^Locked · /);
+    await button(page, 'Browse levels').click();
+    await button(page, 'Choose level').click();
+    await page.getByRole('dialog').waitFor();
+    await visit('choose-level');
   },
 
   async browse(scene, visit) {
@@ -124,7 +133,7 @@ export const TOURS = {
   },
 
   async lessons(scene, visit) {
-    const { page } = scene;
+    const { page, standIn } = scene;
     await arrive(scene);
     await button(page, 'Pick lessons').click();
     await page.getByRole('checkbox').first().waitFor();
@@ -133,9 +142,14 @@ export const TOURS = {
       .click();
     await shown(page, /^Adds about/).waitFor();
     await visit('lesson-picker');
+    await page.getByRole('textbox', { name: 'Batch size' }).fill('1');
     await button(page, /^Start \d+ lessons?$/).click();
     await page.getByTestId(/^lesson-/).waitFor();
     await visit('lesson');
+    await button(page, 'Start quiz').click();
+    await quizOn(page, standIn).finish();
+    await button(page, 'Next batch').waitFor();
+    await visit('batch-done');
   },
 
   async reviews(scene, visit) {
@@ -153,7 +167,7 @@ export const TOURS = {
     await quiz.card.waitFor();
     while ((await quiz.prompt()).id !== rest) {
       const card = await quiz.card.getAttribute('data-testid');
-      await button(page, 'Skip').click();
+      await quiz.field.press('>');
       await expect(quiz.card).not.toHaveAttribute('data-testid', card!);
     }
     await expect(shown(page, 'Skipped')).toBeHidden();
@@ -184,5 +198,65 @@ export const TOURS = {
     await button(page, /^Sync status/).click();
     await shown(page, /^Waiting · /).waitFor();
     await visit('sync-status');
+  },
+
+  async ways(scene, visit) {
+    const { page, standIn, account } = scene;
+    const burned = [idOf(standIn, '森'), idOf(standIn, '日本', 'vocabulary')];
+    account.arrange({ items: burned.map(subjectId => ({ subjectId, stage: 9 })) });
+    const { card } = quizOn(page, standIn);
+    await arrive(scene);
+    await button(page, 'Practice').click();
+    await page.getByRole('radio', { name: /^Burned items/ }).click();
+    for (const [name, way] of [
+      ['by-ear', /^By ear/],
+      ['from-english', /^English to Japanese/],
+      ['by-writing', /^By writing/],
+    ] as const) {
+      await page.getByRole('radio', { name: way }).click();
+      await button(page, 'Start practice').click();
+      await card.waitFor();
+      await visit(name);
+      await button(page, 'Close').click();
+    }
+    await back(page);
+    await tab(page, 'Settings');
+    await page.getByRole('switch', { name: /^Self-graded/ }).click();
+    await tab(page, 'Dashboard');
+    await button(page, 'Start reviews').click();
+    await button(page, 'Show answer').click();
+    await button(page, 'I was right').waitFor();
+    await visit('self-graded');
+  },
+
+  async trouble({ page, standIn, account, network }, visit) {
+    const refresh = async (name: string, sign: string | RegExp) => {
+      await button(page, 'Refresh').click();
+      await shown(page, sign).waitFor();
+      await visit(name);
+    };
+    network.intercept((request, serve) => (request.url.includes('/assignments') ? null : serve()));
+    await connect(page, account);
+    await button(page, 'Try again').waitFor();
+    await visit('first-download-failed');
+    network.intercept((_, serve) => serve());
+    await button(page, 'Refresh').click();
+    await expect(shown(page, /^Synced /)).toBeVisible({ timeout: 60_000 });
+
+    account.setSubscription(3);
+    await refresh('capped', /^Your subscription covers/);
+    account.startVacation();
+    await refresh('vacation', 'You are on vacation');
+    account.setHibernating(true);
+    await refresh('hibernating', /hibernating/);
+    account.revokeToken();
+    await button(page, 'Refresh').click();
+    await button(page, 'Connect').waitFor();
+    await visit('revoked');
+    const other = standIn.createAccount({ username: 'second-learner' });
+    await page.getByLabel('API token', { exact: true }).fill(other.token);
+    await button(page, 'Connect').click();
+    await page.getByRole('dialog').waitFor();
+    await visit('other-account');
   },
 } satisfies Record<string, (scene: Scene, visit: Visit) => Promise<void>>;
