@@ -11,7 +11,7 @@ import { MIGRATIONS } from './migrations';
 
 // Each fixture was written by tools/storageFixture.ts at the release with that many migrations.
 // It stands for learners' devices, so a failure here is mended by a migration, never by a new fixture.
-describe.each(['storage-1'])('%s, as it was released,', name => {
+describe.each(['storage-1', 'storage-2'])('%s, as it was released,', name => {
   const fixture = (extension: string) =>
     readFileSync(`${__dirname}/../../testing/generated/${name}.${extension}`, 'utf8');
 
