@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { THEMES } from '../src/ui/tokens.ts';
 
 const ICON_SIZES = [192, 512];
 
@@ -29,8 +30,8 @@ const serviceWorker = VitePWA({
   manifest: {
     name: 'Kanji Vocabulary Study',
     short_name: 'Kanji Study',
-    theme_color: '#F6F4EF',
-    background_color: '#F6F4EF',
+    theme_color: THEMES.light.colors.background,
+    background_color: THEMES.light.colors.background,
     icons: ICON_SIZES.map(size => ({
       src: `icon-${size}.png`,
       sizes: `${size}x${size}`,

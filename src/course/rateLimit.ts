@@ -2,7 +2,7 @@ import type { Clock } from '../device/clock';
 import { MINUTE, SECOND } from '../domain/time';
 import { CourseError } from './courseError';
 
-const REQUESTS_PER_MINUTE = 60;
+export const REQUESTS_PER_MINUTE = 60;
 const LONGEST_WAIT = MINUTE + SECOND;
 
 const limited = (wait: number) => new CourseError({ kind: 'rate-limited', wait });

@@ -8,10 +8,10 @@ import {
   addedWorkloadQuery,
   holdingLessonsQuery,
   likelyDateQuery,
-  loadReminderInputs,
   usualHoursQuery,
   workloadQuery,
 } from './forecast';
+import { loadReminderInputs } from './reminders';
 import { levelUpQuery } from './levelUp';
 import { watchTopics } from './query';
 import { startLessonQuiz, startReviews } from './sessions';

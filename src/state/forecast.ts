@@ -1,5 +1,3 @@
-import type { Clock } from '../device/clock';
-import type { DecidingReviews } from '../domain/forecast/deciders';
 import { HABIT_DAYS, learnHabits } from '../domain/forecast/habits';
 import { intervalsOf } from '../domain/forecast/level';
 import { likelyDate } from '../domain/forecast/likelyDate';
@@ -13,11 +11,9 @@ import {
 } from '../domain/forecast/workload';
 import { deviceZone, localDay, noonOf } from '../domain/forecast/zone';
 import { expectedAfter } from '../domain/outbox/expected';
-import type { Arrival } from '../domain/reminders/plan';
 import type { Settings } from '../domain/settings';
 import { DAY, floorToHour } from '../domain/time';
 import {
-  readArrivals,
   readCurrentLevel,
   readDueGroups,
   readSlots,
@@ -29,6 +25,7 @@ import { readSrsSystems } from '../storage/schedule';
 import type { Storage } from '../storage/storage';
 import { readSyncState } from '../storage/syncState';
 import type { App } from './app';
+import { betweenFrames } from './betweenFrames';
 import { decidersOf, expectedLevel, SCHEDULE_TOPICS } from './levelUp';
 import type { Query } from './query';
 import { remembered } from './remembered';
@@ -37,9 +34,6 @@ type StudyHours = Settings['studyHours'];
 
 const HABIT_TOPICS = ['learner', 'subjects', 'progress', 'history'] as const;
 const FORECAST_TOPICS = [...HABIT_TOPICS, 'outbox'] as const;
-
-/** Milliseconds of work between frames. */
-const SLICE = 5;
 
 const habitsQuery = remembered(
   HABIT_TOPICS,
@@ -59,16 +53,6 @@ const habitsQuery = remembered(
 
 const loadHabits = async (app: App, hours: StudyHours) =>
   (await habitsQuery.load(app, hours)).habits;
-
-async function betweenFrames<Result>(clock: Clock, steps: Generator<void, Result>) {
-  for (;;) {
-    for (const until = clock.now() + SLICE; clock.now() < until;) {
-      const step = steps.next();
-      if (step.done) return step.value;
-    }
-    await new Promise<void>(resolve => clock.after(0, resolve));
-  }
-}
 
 const simulatedQuery = remembered(FORECAST_TOPICS, async (app, hours: StudyHours) => {
   const [stored, habits] = await Promise.all([
@@ -159,18 +143,3 @@ export const addedWorkloadQuery: Query<number, [subjectIds: number[]]> = {
     return Math.round(lessonLoad(lessons, systems, habits, app.clock.now()));
   },
 };
-
-/** What a reminder plan needs besides the settings. `deciding` is for its `onlyFor`. */
-export async function loadReminderInputs({ storage, clock }: App): Promise<{
-  arrivals: Arrival[];
-  deciding: DecidingReviews[];
-  onVacation: boolean;
-}> {
-  const [arrivals, stored] = await Promise.all([readArrivals(storage), readCurrentLevel(storage)]);
-  if (!stored) return { arrivals: [], deciding: [], onVacation: false };
-  return {
-    arrivals,
-    deciding: decidersOf(stored, clock.now()).reviews,
-    onVacation: stored.learner.vacationStartedAt !== null,
-  };
-}

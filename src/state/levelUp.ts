@@ -1,6 +1,7 @@
 import { bestCase, earliestPass, type BestCase } from '../domain/forecast/bestCase';
 import { deciders, type Deciders } from '../domain/forecast/deciders';
 import {
+  isLocked,
   climbOf,
   intervalsOf,
   type Level,
@@ -85,10 +86,11 @@ export function decidingKanji(stored: StoredLevel, now: number, most: number): S
 function staged({ rows }: StoredLevel, ids: number[]): StagedSubject[] {
   return ids
     .flatMap(id => rows.find(row => row.subject.id === id) ?? [])
-    .map(({ subject, assignment }) => {
-      const { stage = 0, unlockedAt = null } = assignment ?? {};
-      return { subject, stage, locked: stage === 0 && unlockedAt === null };
-    });
+    .map(row => ({
+      subject: row.subject,
+      stage: row.assignment?.stage ?? 0,
+      locked: isLocked(row),
+    }));
 }
 
 /** The best case, and what decides it. Null until the first sync is complete. */

@@ -15,13 +15,13 @@ import {
   lastLevelQuery,
   levelGridQuery,
   stageItemsQuery,
-  standingQuery,
+  overviewQuery,
 } from './progress';
 import { startReviews } from './sessions';
 
 test('a new account has nothing learned, no pace and no history', async () => {
   const app = await createWorld().connect();
-  const { groups, levelItems, pace } = (await standingQuery.load(app))!;
+  const { groups, levelItems, pace } = (await overviewQuery.load(app))!;
   expect(groups.map(({ total }) => total)).toEqual([0, 0, 0, 0, 0]);
   expect(levelItems).toEqual([
     { kind: 'radical', passed: 0, total: 3 },
@@ -45,7 +45,7 @@ test('at level 60, offline, each count is the service’s and opens a list of th
   });
   const app = await world.connect();
   world.online = false;
-  const { groups, pace } = (await standingQuery.load(app))!;
+  const { groups, pace } = (await overviewQuery.load(app))!;
   const stages = world.account.assignments().map(({ data }) => data.srs_stage);
   for (const { group, total, byKind } of groups) {
     const { first, last } = STAGE_GROUPS[group];
@@ -89,7 +89,7 @@ test('levels beyond the subscription appear nowhere', async () => {
   const app = await world.connect();
   world.account.setSubscription(3);
   await world.sync();
-  const { groups, level } = (await standingQuery.load(app))!;
+  const { groups, level } = (await overviewQuery.load(app))!;
   expect([level, sum(groups, group => group.total)]).toEqual([3, 45]);
   expect(await lastLevelQuery.load(app)).toBe(3);
   expect(await levelGridQuery.load(app, 4)).toEqual([]);

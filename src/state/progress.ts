@@ -11,7 +11,7 @@ import {
   readLevelItems,
   readSlotsByDay,
   readStageItems,
-  readStanding,
+  readOverview,
 } from '../storage/progress';
 import type { StagedSubject } from './levelUp';
 import type { Query } from './query';
@@ -19,7 +19,7 @@ import { remembered } from './remembered';
 
 const STANDING_TOPICS = ['learner', 'subjects', 'progress'] as const;
 
-export interface Standing {
+export interface Overview {
   groups: { group: StageGroup; total: number; byKind: Record<SubjectKind, number> }[];
   /** The learner's level, or the last that their subscription covers. */
   level: number;
@@ -28,10 +28,10 @@ export interface Standing {
 }
 
 /** Null until the first sync is complete. */
-export const standingQuery: Query<Standing | null> = {
+export const overviewQuery: Query<Overview | null> = {
   topics: [...STANDING_TOPICS, 'synced'],
   async load({ storage, clock }) {
-    const stored = await readStanding(storage);
+    const stored = await readOverview(storage);
     if (!stored) return null;
     const groups = STAGE_GROUP_ORDER.map(group => {
       const rows = stored.stages.filter(({ stage }) => stageGroupOf(stage) === group);

@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
+import type { DecidingReviews } from '../domain/forecast/deciders';
 import { deviceZone } from '../domain/forecast/zone';
-import { planReminders } from '../domain/reminders/plan';
+import { planReminders, type Arrival } from '../domain/reminders/plan';
 import { promptOf } from '../domain/session/session';
+import { readArrivals, readCurrentLevel } from '../storage/forecast';
 import type { App } from './app';
-import { loadReminderInputs } from './forecast';
+import { decidersOf } from './levelUp';
 import type { QuizState } from './quiz/stage';
 
 /** Why reminders that the learner asked for will not come. */
@@ -22,6 +24,21 @@ export async function switchReminders(app: App, on: boolean): Promise<void> {
   app.reminderStatus.setState({ trouble: permitted ? null : 'not-permitted' });
   if (!permitted) return;
   await app.settings.change({ notifyEnabled: on });
+}
+
+/** What a reminder plan needs besides the settings. `deciding` is for its `onlyFor`. */
+export async function loadReminderInputs({ storage, clock }: App): Promise<{
+  arrivals: Arrival[];
+  deciding: DecidingReviews[];
+  onVacation: boolean;
+}> {
+  const [arrivals, stored] = await Promise.all([readArrivals(storage), readCurrentLevel(storage)]);
+  if (!stored) return { arrivals: [], deciding: [], onVacation: false };
+  return {
+    arrivals,
+    deciding: decidersOf(stored, clock.now()).reviews,
+    onVacation: stored.learner.vacationStartedAt !== null,
+  };
 }
 
 const queues = new WeakMap<App, { last: Promise<void>; waiting: boolean }>();

@@ -7,6 +7,7 @@ import { IDLE, type SyncStatus } from '../sync/context';
 import { createSyncer, type Syncer } from '../sync/syncer';
 import type { Ground } from './ground';
 
+export { REQUESTS_PER_MINUTE } from '../course/rateLimit';
 export type { SyncStatus };
 
 /** Syncs for whichever account is signed in, and does nothing while none is. */

@@ -2,7 +2,7 @@ import type { StudySlot } from '../domain/history';
 import type { SubjectType } from '../domain/subject';
 import { DAY, floorToHour, HOUR } from '../domain/time';
 import { LEVEL, SLOT_TOTAL, SYNCED_LEARNER, type StoredLevel } from './forecast';
-import { ASSIGNED, LESSON, SCHEDULED } from './sql';
+import { ASSIGNED, dueBy, LESSON, SCHEDULED } from './sql';
 import type { Storage } from './storage';
 
 interface Figures {
@@ -27,7 +27,7 @@ export function readFigures(
   return storage.read(
     `SELECT json_object('lastSyncAt', json(synced.value),
        'due', json((SELECT json_group_object(type, count) FROM (
-         SELECT s.type, count(*) AS count ${scheduled} AND a.available_at <= ?1 GROUP BY 1))),
+         SELECT s.type, count(*) AS count FROM ${ASSIGNED} WHERE ${dueBy('?1')} GROUP BY 1))),
        'lessons', (SELECT count(*) FROM ${ASSIGNED} WHERE ${LESSON}),
        'arriving', json((SELECT json_group_object(CAST(hour AS TEXT), count) FROM (
          SELECT CAST((a.available_at - ?2 - 1) / ${HOUR} AS INTEGER) + 1 AS hour, count(*) AS count

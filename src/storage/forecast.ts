@@ -7,7 +7,7 @@ import type { UnsentResult } from '../domain/outbox/expected';
 import type { Arrival } from '../domain/reminders/plan';
 import type { SrsSystem } from '../domain/srs';
 import type { SubjectBrief } from '../domain/subject';
-import { ASSIGNED, bool, BRIEF, each, SCHEDULED, UNSENT, VISIBLE } from './sql';
+import { ANY_SUBJECT, ASSIGNED, bool, BRIEF, each, SCHEDULED, UNSENT, VISIBLE } from './sql';
 import type { Storage } from './storage';
 
 /** An outbox entry `o` whose result the assignment does not show yet. */
@@ -38,8 +38,7 @@ const LEVEL_ROWS = `SELECT json_group_array(json_object('subject', ${BRIEF},
       'availableAt', a.available_at, 'passedAt', a.passed_at)),
     'reviews', coalesce(r.meaning_right, 0), 'misses', coalesce(r.meaning_wrong + r.reading_wrong, 0),
     'held', ${bool(UNSENT)}, 'unsent', json((SELECT ${UNSENT_RESULT} FROM outbox o WHERE ${AWAITED}))))
-  FROM subjects s JOIN subject_cores c ON c.id = s.id
-  LEFT JOIN assignments a ON a.subject_id = s.id AND NOT a.hidden
+  FROM ${ANY_SUBJECT} JOIN subject_cores c ON c.id = s.id
   LEFT JOIN statistics r ON r.subject_id = s.id
   WHERE ${VISIBLE} AND s.id IN (
     SELECT s.id FROM subjects s WHERE ${KANJI} UNION

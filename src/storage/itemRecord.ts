@@ -1,16 +1,16 @@
 import type { Standing, WrongAnswer } from '../domain/standing';
-import { bool, LEARNED, LESSON, SCHEDULED, UNSENT } from './sql';
+import { ANY_SUBJECT, bool, LEARNED, LESSON, LOCKED, SCHEDULED, UNSENT } from './sql';
 import type { Storage } from './storage';
 
 export function readStanding(storage: Storage, subjectId: number): Promise<Standing | null> {
   return storage.read(
     `SELECT CASE
        WHEN ${UNSENT} THEN json_object('is', 'unsent')
-       WHEN a.unlocked_at IS NULL THEN json_object('is', 'locked')
+       WHEN ${LOCKED} THEN json_object('is', 'locked')
        WHEN NOT ${LEARNED} THEN json_object('is', 'lesson', 'available', ${bool(LESSON)})
        ELSE json_object('is', 'learned', 'stage', a.stage,
          'reviewAt', iif(${SCHEDULED}, a.available_at, NULL)) END
-     FROM subjects s LEFT JOIN assignments a ON a.subject_id = s.id AND NOT a.hidden WHERE s.id = ?`,
+     FROM ${ANY_SUBJECT} WHERE s.id = ?`,
     subjectId,
   );
 }

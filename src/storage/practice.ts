@@ -10,14 +10,12 @@ import {
 } from '../domain/practice/sets';
 import { BURNED_STAGE } from '../domain/srs';
 import type { SubjectType } from '../domain/subject';
-import { each, LEARNED, SCHEDULED, VISIBLE } from './sql';
+import { ANY_SUBJECT, dueBy, each, LEARNED, VISIBLE } from './sql';
 import type { Storage } from './storage';
 
 // Throughout, ?1 is the time now, and ?2 is a set's level or ids.
 
-const ITEMS = `subjects s LEFT JOIN assignments a ON a.subject_id = s.id AND NOT a.hidden`;
-
-const IS_DUE_SOON = `coalesce(a.available_at <= ?1 + ${DUE_SOON} AND ${SCHEDULED}, 0)`;
+const IS_DUE_SOON = `coalesce(${dueBy(`?1 + ${DUE_SOON}`)}, 0)`;
 
 const missesWithin = (period: number) =>
   `answers INDEXED BY misses_by_time WHERE verdict = 'wrong' AND at > ?1 - ${period}`;
@@ -44,10 +42,10 @@ const MEMBERS: Record<StandingSet, string> = {
 };
 
 const learnedWhere = (condition: string) =>
-  `${ITEMS} WHERE ${condition} AND ${VISIBLE} AND ${LEARNED}`;
+  `${ANY_SUBJECT} WHERE ${condition} AND ${VISIBLE} AND ${LEARNED}`;
 
 /** What the learner picked is theirs to practise, whether or not it has been taught. */
-const CHOSEN = `${ITEMS} WHERE s.id IN ${each('?2')} AND ${VISIBLE}`;
+const CHOSEN = `${ANY_SUBJECT} WHERE s.id IN ${each('?2')} AND ${VISIBLE}`;
 
 export async function readSetSizes(
   storage: Storage,

@@ -4,15 +4,22 @@ import { PASSING_STAGE } from '../domain/srs';
 import type { SubjectBrief, SubjectKind } from '../domain/subject';
 import { DAY, HOUR } from '../domain/time';
 import { SLOT_TOTAL, STUDIED, SYNCED_LEARNER } from './forecast';
-import { ASSIGNED, bool, BRIEF, LESSON_ORDER, UNSENT, VISIBLE } from './sql';
+import {
+  ANY_SUBJECT,
+  ASSIGNED,
+  bool,
+  BRIEF,
+  LESSON_ORDER,
+  LOCKED,
+  PASSED,
+  UNSENT,
+  VISIBLE,
+} from './sql';
 import type { Storage } from './storage';
 
 const KIND = `iif(s.type = 'kana_vocabulary', 'vocabulary', s.type)`;
 
-/** A `FROM` clause: every subject, with its live assignment if it has one. */
-const ANY_SUBJECT = `subjects s LEFT JOIN assignments a ON a.subject_id = s.id AND NOT a.hidden`;
-
-interface Standing {
+interface Overview {
   stages: { kind: SubjectKind; stage: number; count: number }[];
   /** The learner's level, or the last that their subscription covers. */
   level: number;
@@ -21,7 +28,7 @@ interface Standing {
 }
 
 /** Null until the first sync is complete. */
-export function readStanding(storage: Storage): Promise<Standing | null> {
+export function readOverview(storage: Storage): Promise<Overview | null> {
   const level = `min(l.level, l.max_level_granted)`;
   return storage.read(
     `SELECT json_object('level', ${level},
@@ -29,7 +36,7 @@ export function readStanding(storage: Storage): Promise<Standing | null> {
          FROM (SELECT ${KIND} AS kind, a.stage, count(*) AS count FROM ${ASSIGNED} GROUP BY 1, 2))),
        'levelItems', json((SELECT json_group_array(json_object('kind', kind, 'passed', passed, 'total', total))
          FROM (SELECT ${KIND} AS kind, count(*) AS total,
-             count(*) FILTER (WHERE a.passed_at IS NOT NULL OR a.stage >= ${PASSING_STAGE}) AS passed
+             count(*) FILTER (WHERE ${PASSED}) AS passed
            FROM ${ANY_SUBJECT} WHERE s.level = ${level} AND ${VISIBLE} GROUP BY 1))),
        'history', json_object('level', l.level,
          'progressions', json((SELECT json_group_array(json_object('id', id, 'level', level,
@@ -65,7 +72,7 @@ export function readLevelItems(
 ): Promise<{ subject: SubjectBrief; stage: number; locked: boolean; unsent: boolean }[]> {
   return storage.list(
     `SELECT json_group_array(json_object('subject', ${BRIEF}, 'stage', coalesce(a.stage, 0),
-       'locked', ${bool('coalesce(a.stage, 0) = 0 AND a.unlocked_at IS NULL')},
+       'locked', ${bool(LOCKED)},
        'unsent', ${bool(UNSENT)}) ORDER BY ${LESSON_ORDER})
      FROM ${ANY_SUBJECT} WHERE s.level = ? AND ${VISIBLE}`,
     level,

@@ -1,5 +1,5 @@
 import type { Recording } from '../domain/subject';
-import { ASSIGNED, LESSON, LESSON_ORDER, SCHEDULED } from './sql';
+import { ASSIGNED, dueBy, LESSON, LESSON_ORDER } from './sql';
 import type { Storage } from './storage';
 
 const recordingsWhere = (condition: string, order: string) =>
@@ -10,7 +10,7 @@ const recordingsWhere = (condition: string, order: string) =>
 
 /** A list for each word that is due by a time, the soonest first. */
 export function readDueRecordings(storage: Storage, words: number, by: number) {
-  const sql = recordingsWhere(`${SCHEDULED} AND a.available_at <= ?2`, 'a.available_at, s.id');
+  const sql = recordingsWhere(dueBy('?2'), 'a.available_at, s.id');
   return storage.list<Recording[]>(sql, words, by);
 }
 

@@ -3,7 +3,19 @@ import type { Candidate } from '../domain/session/plans';
 import type { Misses } from '../domain/session/session';
 import type { SrsSystem } from '../domain/srs';
 import type { SubjectType } from '../domain/subject';
-import { ASSIGNED, each, LESSON, LESSON_ORDER, SCHEDULED, UNSENT, VISIBLE } from './sql';
+import { HOUR } from '../domain/time';
+import {
+  ANY_SUBJECT,
+  ASSIGNED,
+  dueBy,
+  each,
+  IN_REVIEW,
+  LESSON,
+  LESSON_ORDER,
+  PASSED,
+  UNSENT,
+  VISIBLE,
+} from './sql';
 import type { Storage } from './storage';
 
 type CandidateRow = [
@@ -11,7 +23,7 @@ type CandidateRow = [
   type: SubjectType,
   level: number,
   srsSystemId: number,
-  passedAt: number | null,
+  passed: 0 | 1,
   assignmentId: number,
   stage: number,
   unlockedAt: number | null,
@@ -25,7 +37,7 @@ type CandidateRow = [
 const REVIEWS = `coalesce(r.meaning_right, 0)
   - coalesce(r.updated_at > a.updated_at + ${SAME_WRITE} AND r.updated_at >= a.available_at, 0)`;
 
-const CANDIDATE = `json_array(s.id, s.type, s.level, s.srs_system_id, a.passed_at, a.id, a.stage,
+const CANDIDATE = `json_array(s.id, s.type, s.level, s.srs_system_id, ${PASSED}, a.id, a.stage,
   a.unlocked_at, a.available_at, ${REVIEWS}, json(m.misses), a.updated_at)`;
 
 // Misses follow an item into a later session only while it is still the same review.
@@ -46,14 +58,14 @@ function toCandidate(row: CandidateRow): Candidate {
     type: row[1],
     level: row[2],
     srsSystemId: row[3],
-    passed: row[4] !== null,
+    passed: row[4] === 1,
     ticket,
     misses: row[10],
   };
 }
 
 export async function readDue(storage: Storage, now: number): Promise<Candidate[]> {
-  const sql = `SELECT json_group_array(${CANDIDATE}) FROM ${CANDIDATES} WHERE ${SCHEDULED} AND a.available_at <= ?`;
+  const sql = `SELECT json_group_array(${CANDIDATE}) FROM ${CANDIDATES} WHERE ${dueBy('?')}`;
   return (await storage.list<CandidateRow>(sql, now)).map(toCandidate);
 }
 
@@ -72,13 +84,13 @@ export function readSrsSystems(storage: Storage): Promise<SrsSystem[]> {
 /** The subjects on which the cache and the service's report of what is due at an hour disagree. */
 export function readDisputed(storage: Storage, hour: number, dueIds: number[]): Promise<number[]> {
   return storage.list(
-    `WITH due AS (SELECT s.id FROM ${ASSIGNED} WHERE ${SCHEDULED} AND a.available_at <= ?1)
+    `WITH due AS (SELECT s.id FROM ${ASSIGNED} WHERE ${dueBy('?1')})
      SELECT json_group_array(id) FROM (
        SELECT id FROM due WHERE id NOT IN ${each('?2')}
        UNION ALL
-       SELECT s.id FROM subjects s LEFT JOIN assignments a ON a.subject_id = s.id
+       SELECT s.id FROM ${ANY_SUBJECT}
        WHERE s.id IN ${each('?2')} AND ${VISIBLE} AND NOT ${UNSENT}
-         AND NOT coalesce(a.available_at < ?1 + 3600000 AND a.stage BETWEEN 1 AND 8 AND NOT a.hidden, 0))`,
+         AND NOT coalesce(a.available_at < ?1 + ${HOUR} AND ${IN_REVIEW}, 0))`,
     hour,
     JSON.stringify(dueIds),
   );

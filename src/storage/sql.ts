@@ -1,3 +1,4 @@
+import { BURNED_STAGE, PASSING_STAGE } from '../domain/srs';
 import type { Topic, Write } from './storage';
 
 // The rules of what a learner may see and be asked, each written once. Throughout storage,
@@ -10,19 +11,33 @@ export const VISIBLE = `(NOT s.hidden AND s.level <= (SELECT max_level_granted F
 export const ASSIGNED = `assignments a CROSS JOIN subjects s
   ON s.id = a.subject_id AND NOT a.hidden AND ${VISIBLE}`;
 
+/** A `FROM` clause: every subject, with its live assignment if it has one. */
+export const ANY_SUBJECT = `subjects s LEFT JOIN assignments a ON a.subject_id = s.id AND NOT a.hidden`;
+
 /** The item has a review or a lesson start that the service has yet to take. */
 export const UNSENT = `(s.id IN (SELECT subject_id FROM outbox WHERE kind <> 'material'))`;
 
 /** Within the learner's level, with no unsent work, and not on vacation. */
 const OPEN = `(s.level <= (SELECT level FROM learner WHERE vacation_started_at IS NULL) AND NOT ${UNSENT})`;
 
+/** Past its lesson, and not burned. */
+export const IN_REVIEW = `(a.stage > 0 AND a.stage < ${BURNED_STAGE})`;
+
 /** Has a review at `a.available_at`, now or later. */
-export const SCHEDULED = `(a.stage BETWEEN 1 AND 8 AND a.available_at IS NOT NULL AND ${OPEN})`;
+export const SCHEDULED = `(${IN_REVIEW} AND a.available_at IS NOT NULL AND ${OPEN})`;
+
+export const dueBy = (time: string) => `(a.available_at <= ${time} AND ${SCHEDULED})`;
 
 export const LESSON = `(a.available_at IS NULL AND a.stage = 0 AND a.unlocked_at IS NOT NULL AND ${OPEN})`;
 
 /** The learner has had its lesson. `a` may be absent. */
 export const LEARNED = `(coalesce(a.stage, 0) > 0 OR ${UNSENT})`;
+
+/** `a` may be absent. */
+export const LOCKED = `(coalesce(a.stage, 0) = 0 AND a.unlocked_at IS NULL)`;
+
+/** It has reached Guru, whether or not it is still there. */
+export const PASSED = `(a.passed_at IS NOT NULL OR a.stage >= ${PASSING_STAGE})`;
 
 export const LESSON_ORDER = `s.level, CASE s.type WHEN 'radical' THEN 0 WHEN 'kanji' THEN 1 ELSE 2 END,
   s.lesson_position, s.id`;

@@ -1,19 +1,17 @@
 /** The app's mark: 字, "character", over a line in the colours of the three kinds of subject. */
 
+import { THEMES } from '../../src/ui/tokens';
+
+const { light, dark } = THEMES;
+
 export const PALETTES = {
-  light: {
-    paper: '#F6F4EF',
-    ink: '#1C1B20',
-    radical: '#0A6BBD',
-    kanji: '#C8186E',
-    vocabulary: '#7635D0',
-  },
+  light: { paper: light.colors.background, ink: light.colors.ink, ...light.fills },
   dark: {
-    paper: '#121116',
-    ink: '#F2F0F5',
-    radical: '#6DB8F7',
-    kanji: '#FF86BC',
-    vocabulary: '#C3A1FA',
+    paper: dark.colors.background,
+    ink: dark.colors.ink,
+    radical: dark.colors.radical,
+    kanji: dark.colors.kanji,
+    vocabulary: dark.colors.vocabulary,
   },
 };
 

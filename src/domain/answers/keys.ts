@@ -1,11 +1,11 @@
 import { finishKana } from '../kana/finishKana';
 import { foldKatakana } from '../kana/foldKatakana';
+import { isAllHiragana } from '../kana/isAllHiragana';
 import { facetOf, type TypedQuestion } from '../question';
 import type { SubjectCore } from '../subject';
 import { acceptedMeanings, acceptedReadings } from './acceptedAnswers';
 
 const PLAIN_WORDS = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
-const PLAIN_HIRAGANA = /^[ぁ-ゖー]+$/;
 const NOT_ASCII = /[^ -~]/;
 const INVISIBLE = /[\p{Cf}\p{Variation_Selector}]/gu;
 // Currency signs, % and + are no punctuation: "$5" is not "¥5".
@@ -58,7 +58,7 @@ export function meaningKey(text: string): string {
 
 /** 'ﾋﾞｰﾀﾞﾏ', 'bi-dama' and 'ビーだま' → 'びーだま'. What cannot become kana stays. */
 export function readingKey(text: string): string {
-  if (PLAIN_HIRAGANA.test(text)) return text;
+  if (isAllHiragana(text)) return text;
   // Accents are kept from foldText, so that "tōkyō" is asked again rather than read as ときょ.
   const kana = finishKana(text.replace(INVISIBLE, '').replace(/゛/g, 'ﾞ').replace(/゜/g, 'ﾟ'));
   return foldKatakana(kana).replace(PUNCTUATION, '');
@@ -70,7 +70,7 @@ export function answerKeys(subject: SubjectCore): string[] {
     // A whitelist entry in kana would be taken for a reading.
     ...acceptedMeanings(subject)
       .map(meaningKey)
-      .filter(key => !PLAIN_HIRAGANA.test(key)),
+      .filter(key => !isAllHiragana(key)),
     ...acceptedReadings(subject).map(readingKey),
   ]);
   keys.delete('');

@@ -141,7 +141,7 @@ test.each([
 });
 
 describe('a shake', () => {
-  const ground = aSubject({ type: 'radical', characters: '一', meanings: ['Ground'] });
+  const horizon = aSubject({ type: 'radical', characters: '一', meanings: ['Horizon'] });
   const one = aSubject({ type: 'kanji', characters: '一', meanings: ['One'], readings: ['いち'] });
   const woman = aSubject({ characters: '女', meanings: ['Woman'], readings: ['おんな'] });
   const enter = aSubject({ characters: '入る', meanings: ['To Enter'], readings: ['はいる'] });
@@ -158,12 +158,12 @@ describe('a shake', () => {
     ['womaん', 'notEnglish', woman],
     ['женщина', 'notEnglish', woman],
     ['...', 'notEnglish', woman],
-    ['one', 'twinMeaning', ground],
-    ['ground', 'twinMeaning', one],
+    ['one', 'twinMeaning', horizon],
+    ['horizon', 'twinMeaning', one],
     ['enter', 'verbWithoutTo', enter],
     ['to rest', 'kanjiWithTo', rest],
   ])('meets %s: %s', (typed, rule, subject) => {
-    expect(outcome(subject, typed, [ground, one])).toBe(rule);
+    expect(outcome(subject, typed, [horizon, one])).toBe(rule);
   });
 
   test.each([

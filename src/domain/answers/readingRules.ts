@@ -1,3 +1,4 @@
+import { isAllHiragana } from '../kana/isAllHiragana';
 import { kindOf, type ReadingType } from '../subject';
 import {
   acceptedMeanings,
@@ -16,7 +17,6 @@ export const READING_TYPE_NAMES: Record<ReadingType, string> = {
   nanori: 'nanori',
 };
 
-const KANA_ONLY = /^[ぁ-ゖー]+$/;
 const IMPOSSIBLE_KANA = [/^[んっゃゅょぁぃぅぇぉゎー]/, /んん/, /っ[あいうえお]/];
 
 const exactReading: Rule = ({ subject }, key) => {
@@ -31,7 +31,7 @@ const meaningForReading: Rule = ({ subject, synonyms }, key) =>
     : null;
 
 const notKana: Rule = (_, key) =>
-  KANA_ONLY.test(key) ? null : retry('notKana', 'Type the whole reading in kana.');
+  isAllHiragana(key) ? null : retry('notKana', 'Type the whole reading in kana.');
 
 const otherReading: Rule = ({ subject }, key) => {
   const given = subject.readings.find(reading => readingKey(reading.text) === key);

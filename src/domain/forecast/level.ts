@@ -52,6 +52,10 @@ export interface Climb {
   radicals: Climber[];
 }
 
+export function isLocked({ assignment }: Pick<LevelItem, 'assignment'>): boolean {
+  return assignment === null || (assignment.stage === 0 && assignment.unlockedAt === null);
+}
+
 function hasPassed({ assignment }: LevelItem): boolean {
   return assignment !== null && (assignment.passedAt !== null || assignment.stage >= PASSING_STAGE);
 }
@@ -64,8 +68,8 @@ export function intervalsOf(systems: SrsSystem[], id: number): number[] {
 
 export function climbOf({ learner, items, systems }: Level): Climb {
   const climberOf = (item: LevelItem, components: Climber[]): Climber => {
-    const { stage = 0, unlockedAt = null, availableAt = null } = item.assignment ?? {};
-    const locked = stage === 0 && unlockedAt === null;
+    const { stage = 0, availableAt = null } = item.assignment ?? {};
+    const locked = isLocked(item);
     return {
       item,
       intervals: intervalsOf(systems, item.srsSystemId),

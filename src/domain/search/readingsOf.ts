@@ -1,7 +1,7 @@
 import { foldText, readingKey } from '../answers/keys';
+import { isAllHiragana } from '../kana/isAllHiragana';
 
 const LONG_VOWELS: Record<string, string> = { ā: 'aa', ī: 'ii', ū: 'uu', ē: 'ei', ō: 'ou' };
-const KANA = /^[ぁ-ゖー]+$/;
 const UNFINISHED_SYLLABLE = /[bcdfghj-np-tv-z]{1,3}$/;
 
 /**
@@ -23,5 +23,5 @@ export function readingsOf(query: string): { whole: string[]; begun: string[] } 
 // Both ways go through one conversion: wanakana rebuilds its tables whenever its options change.
 function spell(romaji: string): string[] {
   const asInABook = romaji.replace(/ /g, '').replace(/nn(?=[aiueoy])/g, "n'n");
-  return [...new Set([romaji, asInABook])].map(readingKey).filter(kana => KANA.test(kana));
+  return [...new Set([romaji, asInABook])].map(readingKey).filter(kana => isAllHiragana(kana));
 }

@@ -13,6 +13,11 @@ export const REVIEW_SORTS = {
 
 export type ReviewSort = keyof typeof REVIEW_SORTS;
 
+export const SORT_OPTIONS = Object.entries(REVIEW_SORTS).map(([value, label]) => ({
+  value: value as ReviewSort,
+  label,
+}));
+
 export const REVIEWABLE_GROUPS: readonly StageGroup[] = [
   'apprentice',
   'guru',

@@ -53,7 +53,7 @@ export function StartPractice(props: Props) {
 
 function describe({ setup: { way, size, includeDue }, extent, suited }: Props): string {
   const { label, none } = WAY_WORDS[way];
-  if (extent.all === 0) return 'This set is empty. Pick another.';
+  if (extent.all === 0) return 'This set is empty.';
   if (countOf(extent, includeDue) === 0) return `All of this set is due ${SOON}, and left out.`;
   if (suited === undefined) return label;
   if (suited === 0) return none;

@@ -1,11 +1,11 @@
-import type { Standing } from '../../state/progress';
+import type { Overview } from '../../state/progress';
 import { CardLink } from '../../study/forecast/CardLink';
 import { useNavigator } from '../../study/routes';
 import { Card } from '../../ui/Card';
 import { KIND_PLURALS } from '../../ui/kindNames';
 import { Meter } from './Meter';
 
-export function LevelCard({ level, levelItems }: Pick<Standing, 'level' | 'levelItems'>) {
+export function LevelCard({ level, levelItems }: Pick<Overview, 'level' | 'levelItems'>) {
   const navigator = useNavigator();
   return (
     <Card title={`Level ${level}`} trailing="Reached Guru">

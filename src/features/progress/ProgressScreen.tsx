@@ -1,4 +1,4 @@
-import { standingQuery, type Standing } from '../../state/progress';
+import { overviewQuery, type Overview } from '../../state/progress';
 import { useQuery } from '../../state/useQuery';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -12,23 +12,23 @@ import { StagesCard } from './StagesCard';
 import { useAfterFirstFrame } from '../../study/useAfterFirstFrame';
 
 export function ProgressScreen() {
-  const standing = useQuery(standingQuery);
+  const overview = useQuery(overviewQuery);
   return (
     <Screen title="Progress" width={useLayout().wide ? 'wide' : 'readable'} testID="progress">
-      {standing === undefined && <LoadingState />}
-      {standing === null && (
+      {overview === undefined && <LoadingState />}
+      {overview === null && (
         <EmptyState
           icon="download"
           title="Your course is not here yet"
           message="Progress appears when the first download has finished. Dashboard shows how far it is."
         />
       )}
-      {standing && <Cards {...standing} />}
+      {overview && <Cards {...overview} />}
     </Screen>
   );
 }
 
-function Cards({ groups, level, levelItems, pace }: Standing) {
+function Cards({ groups, level, levelItems, pace }: Overview) {
   const rest = useAfterFirstFrame();
   return (
     <Columns

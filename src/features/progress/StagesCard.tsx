@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { sum } from '../../domain/forecast/statistics';
 import { STAGE_GROUPS } from '../../domain/srs';
 import { SUBJECT_KINDS } from '../../domain/subject';
-import type { Standing } from '../../state/progress';
+import type { Overview } from '../../state/progress';
 import { useNavigator } from '../../study/routes';
 import { SegmentedBar } from '../../ui/Bars';
 import { Card } from '../../ui/Card';
@@ -13,7 +13,7 @@ import { useTheme } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-export function StagesCard({ groups }: Pick<Standing, 'groups'>) {
+export function StagesCard({ groups }: Pick<Overview, 'groups'>) {
   const most = Math.max(1, ...groups.map(({ total }) => total));
   const learned = sum(groups, ({ total }) => total);
   return (
@@ -35,7 +35,7 @@ export function StagesCard({ groups }: Pick<Standing, 'groups'>) {
   );
 }
 
-function StageRow({ group, total, byKind, most }: Standing['groups'][number] & { most: number }) {
+function StageRow({ group, total, byKind, most }: Overview['groups'][number] & { most: number }) {
   const navigator = useNavigator();
   const { fills } = useTheme();
   const { name } = STAGE_GROUPS[group];

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { matching } from '../../domain/session/plans';
 import {
   everything,
-  REVIEW_SORTS,
   REVIEWABLE_GROUPS,
+  SORT_OPTIONS,
   type ReviewSetup,
-  type ReviewSort,
 } from '../../domain/session/reviewSetup';
 import { STAGE_GROUPS } from '../../domain/srs';
 import { LAST_LEVEL, SUBJECT_KINDS } from '../../domain/subject';
@@ -26,10 +25,6 @@ import { Stepper } from '../../ui/Stepper';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 
-const SORTS = Object.entries(REVIEW_SORTS).map(([value, label]) => ({
-  value: value as ReviewSort,
-  label,
-}));
 const LARGEST_LIMIT = 2000;
 
 const toggled = <Value,>(values: readonly Value[], value: Value, on: boolean) =>
@@ -114,7 +109,7 @@ export function ReviewSetupScreen() {
       <Card title="Order" gap="none">
         <RadioList
           label="Order"
-          options={SORTS}
+          options={SORT_OPTIONS}
           value={setup.sort}
           onChange={sort => change({ sort })}
         />

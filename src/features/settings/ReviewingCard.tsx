@@ -1,16 +1,11 @@
 import { useState } from 'react';
-import { REVIEW_SORTS, type ReviewSort } from '../../domain/session/reviewSetup';
+import { REVIEW_SORTS, SORT_OPTIONS, type ReviewSort } from '../../domain/session/reviewSetup';
 import { Card } from '../../ui/Card';
 import { RadioList } from '../../ui/Choice';
 import { Dialog } from '../../ui/Dialog';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useSettings } from './useSettings';
-
-const SORTS = Object.entries(REVIEW_SORTS).map(([value, label]) => ({
-  value: value as ReviewSort,
-  label,
-}));
 
 export function ReviewingCard() {
   const setting = useSettings();
@@ -46,7 +41,7 @@ export function ReviewingCard() {
       />
       {choosing && (
         <Dialog title="Default sort" onClose={() => setChoosing(false)}>
-          <RadioList label="Sorts" options={SORTS} value={sort.value} onChange={choose} />
+          <RadioList label="Sorts" options={SORT_OPTIONS} value={sort.value} onChange={choose} />
         </Dialog>
       )}
     </Card>

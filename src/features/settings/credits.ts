@@ -12,13 +12,13 @@ export const CREDITS: Credit[] = [
   {
     name: 'KanjiVG',
     url: 'https://kanjivg.tagaini.net',
-    use: 'Stroke order, with the paths rounded and packed. © Ulrich Apel.',
+    use: 'Stroke order, with the paths rounded and packed, and the sample course’s components and images. © Ulrich Apel.',
     licence: { name: 'CC BY-SA 3.0', url: 'https://creativecommons.org/licenses/by-sa/3.0/' },
   },
   {
     name: 'KANJIDIC2, EDICT and JMdict',
     url: 'https://www.edrdg.org',
-    use: 'School grades, the choice of words with pitch accents, and (with RADKFILE) the sample course. Property of the Electronic Dictionary Research and Development Group (EDRDG), used under its licence.',
+    use: 'School grades, the choice of words with pitch accents, and the sample course. Property of the Electronic Dictionary Research and Development Group (EDRDG), used under its licence.',
     licence: { name: 'CC BY-SA', url: 'https://www.edrdg.org/edrdg/licence.html' },
   },
   {

@@ -1,19 +1,17 @@
 import { explainOutcome } from '../../domain/outbox/receipt';
 import { stageName } from '../../domain/srs';
 import { MINUTE } from '../../domain/time';
-import type { SyncStatus } from '../../state/syncing';
+import { REQUESTS_PER_MINUTE, type SyncStatus } from '../../state/syncing';
 import type { Upload, UploadCounts } from '../../state/uploads';
 import { formatAgo, formatEstimate, formatNumber } from '../../ui/format';
-
-const REQUESTS_A_MINUTE = 60;
 
 /** "60 of 300 sent · about 5 min left…". `pause` is how long the rate limit still holds. */
 export function describeBacklog({ results, edits, sent }: UploadCounts, pause: number) {
   const waiting = results + edits;
   if (waiting === 0) return { share: 1, words: 'All sent' };
-  const left = formatEstimate(pause + (waiting / REQUESTS_A_MINUTE) * MINUTE);
-  const limited = pause > 0 || waiting > REQUESTS_A_MINUTE;
-  const why = limited ? `. The service takes ${REQUESTS_A_MINUTE} a minute.` : '';
+  const left = formatEstimate(pause + (waiting / REQUESTS_PER_MINUTE) * MINUTE);
+  const limited = pause > 0 || waiting > REQUESTS_PER_MINUTE;
+  const why = limited ? `. The service takes ${REQUESTS_PER_MINUTE} a minute.` : '';
   return {
     share: sent / (sent + waiting),
     words: `${formatNumber(sent)} of ${formatNumber(sent + waiting)} sent · ${left} left${why}`,
