@@ -30,6 +30,7 @@ export function LessonPickerScreen() {
           <Button
             variant="quiet"
             tone="ink"
+            maxFontSizeMultiplier={1.3}
             label={picked.length > 0 ? 'Clear' : `Select first ${next.length}`}
             onPress={() => ticks.toggleAll(picked.length > 0 ? picked : next)}
           />

@@ -55,7 +55,7 @@ function Workload({ subjectIds }: { subjectIds: number[] }) {
   const [shown, setShown] = useState(0);
   if (added !== undefined && added !== shown) setShown(added);
   return (
-    <Text variant="caption" tone="muted" align="center">
+    <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={1.3}>
       {subjectIds.length === 0 || shown === 0
         ? 'Tick the lessons that you want to learn'
         : `Adds about ${formatCount(shown, 'review')} in the next 7 days`}

@@ -42,7 +42,7 @@ export function StageItemsScreen() {
       onBack={navigator.goBack}
       action={
         all && (
-          <Text tone="muted" style={styles.count}>
+          <Text tone="muted" maxFontSizeMultiplier={1.3} style={styles.count}>
             {formatCount(all.length, 'item')}
           </Text>
         )

@@ -46,7 +46,7 @@ function StageRow({ group, total, byKind, most }: Overview['groups'][number] & {
         onPress={() => navigator.navigate('StageItems', { group })}
         style={styles.name}
       >
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
           <Span bold tone="ink">
             {name}
           </Span>{' '}
