@@ -3,7 +3,7 @@ import { DAY } from '../domain/time';
 import { readDueRecordings, readLessonRecordings } from '../storage/recordings';
 import type { App } from './app';
 
-/** Under the 300 that a browser's cache holds, so that fetching ahead never evicts its own files. */
+/** Fewer than a browser's cache keeps, so that fetching ahead never evicts its own files. */
 const MOST_RECORDINGS = 250;
 const MOST_LESSONS = 50;
 /** One file may be missing from the host. This many in a row mean that the network has gone. */

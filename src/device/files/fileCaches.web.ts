@@ -9,12 +9,19 @@ export interface FileCache {
 export const RECORDINGS: FileCache = { name: 'recordings', maxFiles: 300 };
 export const IMAGES: FileCache = { name: 'images', maxFiles: 100 };
 
+/** Listing a cache is slow, so it is trimmed only this often, and by as many more files. */
+const TRIM_EVERY = 25;
+const downloads: Record<string, number> = {};
+
 /** Downloads a file into a cache, in place of the oldest if the cache is full. */
 export async function download({ name, maxFiles }: FileCache, url: string, signal: AbortSignal) {
   const response = await fetch(url, { mode: 'no-cors', credentials: 'omit', signal });
   const cache = await caches.open(name);
   await cache.put(url, response);
-  const oldest = (await cache.keys()).slice(0, -maxFiles);
+  const earlier = downloads[name] ?? 0;
+  downloads[name] = earlier + 1;
+  if (earlier % TRIM_EVERY !== 0) return;
+  const oldest = (await cache.keys()).slice(0, TRIM_EVERY - maxFiles);
   await Promise.all(oldest.map(request => cache.delete(request)));
 }
 
