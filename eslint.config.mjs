@@ -28,11 +28,7 @@ const zone = (target, from, message) => ({ target, from, message });
 const inSrc = folders => folders.map(folder => `src/${folder}`);
 const zones = [
   ...LAYERS.slice(1).map((layer, index) =>
-    zone(
-      `src/${layer}`,
-      inSrc(LAYERS.slice(0, index + 1)),
-      'A folder imports only from those below it.',
-    ),
+    zone(`src/${layer}`, inSrc(LAYERS.slice(0, index + 1)), 'This import goes up the layers.'),
   ),
   ...FEATURES.map(feature => ({
     ...zone(`src/features/${feature}`, 'src/features', 'One feature navigates to another.'),

@@ -12,7 +12,7 @@ export interface MarkupSpan {
 const TAG = /<(\/?)([a-z][\w-]*)(?:\s[^<>]*)?\/?>/i;
 
 /**
- * Splits a mnemonic into styled spans. Unknown and unpaired tags are dropped and their text kept.
+ * Splits a mnemonic into styled spans. A tag that is unknown or has no partner leaves only its text.
  * `a <kanji>tree</kanji>` gives a plain "a " and a "tree" highlighted as kanji.
  */
 export function parseMarkup(source: string): MarkupSpan[] {

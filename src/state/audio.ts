@@ -15,7 +15,7 @@ export function stopAudio(app: App): void {
   void app.device.speech.stop();
 }
 
-/** Plays the recording of the reading that was answered, or with none named, of the usual one. */
+/** Plays the word as the learner read it, or with no reading named, in its usual way. */
 export function playWord(
   app: App,
   subject: Subject,

@@ -2,7 +2,7 @@ import type { ServiceClock } from '../course/serviceClock';
 import type { Device } from '../device/device';
 import type { Storage } from '../storage/storage';
 
-/** Comes from the build or the launcher, never from a link. */
+/** Fixed by the build or the launcher, so that no link can redirect the token. */
 export interface Config {
   apiUrl: string;
   /** Present when the API is the sample service. */

@@ -8,7 +8,7 @@ export interface Card {
   subjectId: number;
   /** In the order in which they are first asked. */
   questions: Question[];
-  /** One group is finished before the next is begun. */
+  /** No card is drawn while an earlier group has any left. */
   group: number;
   /** Brought along from an earlier session. */
   misses?: Misses;
@@ -73,7 +73,7 @@ export interface Session {
   last: { mark: Mark; item: Item; before: Progress } | null;
 }
 
-/** "About ten items are in play at a time" keeps both halves of an item within memory's reach. */
+/** So few items in play keep both halves of an item within memory's reach. */
 export const USUAL_WIDTH = 10;
 
 /** The question on screen. Null once the session is over. */

@@ -11,7 +11,7 @@ export interface QuizState {
   session: Session | null;
   /** The item on screen. Null once the session is over. */
   item: QuizItem | null;
-  /** Counts the cards shown. An action names its turn, and so applies to its own card or not at all. */
+  /** Counts the cards shown. An action names its turn, and is dropped if that card has gone. */
   turn: number;
   feedback: Feedback | null;
   /** The last action could not be saved, and was taken back. */

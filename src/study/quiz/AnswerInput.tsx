@@ -7,7 +7,7 @@ import { useTheme } from '../../ui/theme';
 import { TARGET } from '../../ui/tokens';
 import { ANSWER_LABEL, type AnswerInputProps } from './answerInputProps';
 
-// Rewriting text under a keyboard's composition doubles letters, and these keyboards never compose.
+// These never compose. One that does would repeat letters as they are turned into kana.
 const PLAIN_KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export function AnswerInput(props: AnswerInputProps) {
