@@ -51,7 +51,7 @@ export function runApp(app: App): () => Promise<void> {
   minutes.tick();
   const stopWatching = storage.watch(['synced'], () => {
     quietly(cacheImages(app));
-    quietly(finishCutShortQuiz(app));
+    void app.quiz.betweenSteps(() => finishCutShortQuiz(app));
   });
   const stopFetchingAhead = fetchRecordingsAhead(app);
   const stopReminding = keepReminders(app);

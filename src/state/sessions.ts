@@ -83,6 +83,8 @@ export const resumableQuery: Query<number, [purpose: Resumable]> = {
 
 /** Starts what a saved lesson quiz had finished, once the rest of its batch has gone elsewhere. */
 export async function finishCutShortQuiz(app: App): Promise<void> {
+  // A quiz on screen finishes by itself.
+  if (app.quiz.store.getState().session?.plan.policy.purpose === 'lesson') return;
   const saved = await readSession(app.storage, 'lesson');
   if (!saved) return;
   const waiting = await readOpen(app, 'lesson');
@@ -91,9 +93,7 @@ export async function finishCutShortQuiz(app: App): Promise<void> {
   const starts = lessonResults(saved)
     .filter(({ subjectId, work }) => isWaiting({ subjectId, ticket: work.ticket }))
     .map(({ subjectId, work }) => enqueue(subjectId, work, app.clock.now()));
-  // A quiz on screen finishes by itself.
-  const running = app.quiz.store.getState().session?.plan.policy.purpose === 'lesson';
-  if (starts.length === 0 || running) return;
+  if (starts.length === 0) return;
   await app.storage.write(starts, dropProgress('lesson'));
   void app.syncing.upload();
 }

@@ -228,3 +228,28 @@ test('a radical that the filter leaves out is not reported as held back', async 
   await answer(world.app);
   expect(await resumeSession(world.app, 'review')).toEqual({ started: true, heldBack: 0 });
 });
+
+test('signing out as such a quiz is being finished leaves no work for the next account', async () => {
+  const world = createWorld();
+  const app = await world.connect();
+  await startLessonQuiz(app, [1, 2], []);
+  world.account.startLesson(3 - (await answer(app)).subjectId);
+  await app.quiz.leave();
+  // A slow read of the lessons, which the sign-out would otherwise overtake.
+  const { list } = app.storage;
+  app.storage.list = async (...query) => {
+    const rows = await list<any>(...query);
+    await new Promise<void>(end => world.clock.after(10, end));
+    return rows;
+  };
+  const signedOut = new Promise(resolve => {
+    const stop = app.storage.watch(['synced'], () => {
+      stop();
+      resolve(app.account.signOut());
+    });
+  });
+  void app.syncing.sync();
+  await world.clock.until(signedOut);
+  await world.clock.advance(1000);
+  expect(world.connection.selectValue('SELECT count(*) FROM outbox')).toBe(0);
+});

@@ -149,6 +149,9 @@ export function createQuiz({ storage, clock }: Ground, syncing: Syncing) {
         if (promptOf(session)) passOn(session, true);
       }),
 
+    /** Runs work on a saved session, so that no step, start or discard overlaps it. */
+    betweenSteps: (task: () => Promise<void>) => act(() => task().catch(() => {})),
+
     /** Closes the session without a write, for when its account is being forgotten. */
     discard: () => act(async () => stage.show({ session: null, item: null, feedback: null })),
   };
