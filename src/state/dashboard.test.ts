@@ -78,7 +78,7 @@ test('reviews move from the next 24 hours into the count as time passes, offline
   ]);
 });
 
-test('a started item that is moved above the learner’s level is not due', async () => {
+test('the due count drops an item once the course moves it to a later level', async () => {
   const world = createWorld();
   world.account.arrange({ due: [9, 10] });
   const app = await world.connect();

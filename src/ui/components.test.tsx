@@ -124,7 +124,7 @@ describe('a glyph', () => {
     expect(await screen.findByLabelText('Radical image unavailable')).toBeOnTheScreen();
   });
 
-  test('shrinks to keep nine characters on one line', async () => {
+  test('fits a nine-character word to the width that it is given', async () => {
     const characters = '東京都庁舎の展望室';
     await show(<SubjectGlyph size={112} fitWidth={328} subject={aSubject({ characters })} />);
     expect(screen.getByText(characters)).toHaveStyle({ fontSize: 36 });

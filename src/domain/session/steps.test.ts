@@ -89,7 +89,7 @@ describe('a plan', () => {
   });
 });
 
-test('ten items are in play, and a missed question returns a few cards later', () => {
+test('a session works on ten items at once, and asks a miss again soon', () => {
   const session = start(many(30));
   expect(session.progress.inPlay).toHaveLength(10);
   const returnsAt = playOut(wrong(session)).findIndex(
