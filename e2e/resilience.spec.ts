@@ -57,6 +57,49 @@ test('a second tab waits, and can take over', async ({ page, context, account })
   expect(await violationsOn(page)).toEqual([]);
 });
 
+test('a database that will not open is kept, and opens whole later', async ({
+  page,
+  context,
+  standIn,
+  account,
+  network,
+}) => {
+  account.arrange({ due: [1, 2], clearOthers: true });
+  await connect(page, account);
+  await button(page, 'Start reviews').click();
+  network.intercept(() => null);
+  const quiz = quizOn(page, standIn);
+  await quiz.answer();
+  await quiz.next();
+
+  // A page of the same origin, without the app, holds the database's files.
+  await page.goto(
+    await page
+      .locator('script[src]')
+      .first()
+      .evaluate((tag: any) => tag.src),
+  );
+  await expect(() =>
+    page.evaluate(async () => {
+      const held = ((window as any).held ??= []);
+      const hold = async (entry: any) => {
+        if (entry.kind === 'file') held.push(await entry.createWritable());
+        else for await (const inner of entry.values()) await hold(inner);
+      };
+      await hold(await navigator.storage.getDirectory());
+    }),
+  ).toPass();
+
+  const again = await context.newPage();
+  await again.goto('/');
+  await expect(shown(again, 'Your saved data can’t be opened')).toBeVisible();
+  expect(await violationsOn(again)).toEqual([]);
+
+  await page.evaluate(() => Promise.all((window as any).held.map((file: any) => file.abort())));
+  await button(again, 'Try again').click();
+  await expect(shown(again, '1 result waiting to upload')).toBeVisible();
+});
+
 test('an image-only radical is shown offline, though its host allows no reading', async ({
   page,
   standIn,
