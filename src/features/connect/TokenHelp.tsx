@@ -1,8 +1,8 @@
 import { PERMISSIONS } from '../../domain/outbox/work';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
 import { Link } from '../../ui/Link';
-import { Row, Stack } from '../../ui/Stack';
+import { ListRow } from '../../ui/ListRow';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { PERMISSION_USES } from './wording';
 
@@ -15,17 +15,14 @@ export function TokenHelp() {
         In WaniKani’s settings, generate a new token with these four permissions ticked, then paste
         it here.
       </Text>
-      <Stack gap="xs">
+      <Stack gap="none">
         {PERMISSIONS.map(permission => (
-          <Row key={permission} wrap justify="space-between">
-            <Row>
-              <Icon name="check" size={16} tone="muted" />
-              <Text>{permission}</Text>
-            </Row>
-            <Text variant="caption" tone="muted">
-              {PERMISSION_USES[permission]}
-            </Text>
-          </Row>
+          <ListRow
+            key={permission}
+            icon="check"
+            label={permission}
+            detail={PERMISSION_USES[permission]}
+          />
         ))}
       </Stack>
       <Link label="Open the token page" url={TOKEN_PAGE} />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
@@ -7,6 +7,7 @@ import { Touchable } from '../../ui/Touchable';
 interface Props {
   label: string;
   role: 'radio' | 'checkbox';
+  /** At the usual text size. Larger text gets fewer. */
   columns: number;
   options: { value: number; text: string; label: string; chosen: boolean }[];
   onPress: (value: number) => void;
@@ -15,7 +16,9 @@ interface Props {
 /** Many short options, such as levels or hours. */
 export function NumberGrid({ label, role, columns, options, onPress }: Props) {
   const styles = useStyles();
-  const width = `${Math.floor(10000 / columns) / 100}%` as const;
+  const { fontScale } = useWindowDimensions();
+  const across = Math.max(1, Math.floor(columns / Math.max(1, fontScale)));
+  const width = `${Math.floor(10000 / across) / 100}%` as const;
   return (
     <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.grid}>
       {options.map(({ value, text, label: name, chosen }) => (
@@ -27,12 +30,7 @@ export function NumberGrid({ label, role, columns, options, onPress }: Props) {
             onPress={() => onPress(value)}
             style={[styles.option, chosen && styles.chosen]}
           >
-            <Text
-              variant="caption"
-              bold={chosen}
-              tone={chosen ? 'onInk' : 'ink'}
-              maxFontSizeMultiplier={1.2}
-            >
+            <Text variant="caption" bold={chosen} tone={chosen ? 'onInk' : 'ink'}>
               {text}
             </Text>
           </Touchable>

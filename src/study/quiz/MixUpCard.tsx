@@ -87,7 +87,7 @@ function SideBySide({
 
   const side = (title: string, subject: SubjectCore, which: 'asked' | 'answered') => (
     <View style={styles.side}>
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
+      <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
       {comparison.by === 'characters' && !subject.imageUrl ? (

@@ -25,7 +25,7 @@ export const QuestionLabel = memo(function QuestionLabel(props: {
   const filled = WANTED[question] === 'Reading';
   return (
     <View style={[styles.pill, filled && styles.filled]}>
-      <Text tone={filled ? 'onInk' : 'ink'} heading={1} style={styles.words}>
+      <Text tone={filled ? 'onInk' : 'ink'} heading={1} align="center" style={styles.words}>
         {KIND_NAMES[kindOf(type)]} <Span bold>{WANTED[question]}</Span>
       </Text>
     </View>
