@@ -1,6 +1,6 @@
 import { smallCourse } from '../stand-in/smallCourse';
 import { DAY, floorToHour } from '../src/domain/time';
-import { connect, pullDown } from './support/actions';
+import { connect, pullDown, refresh } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('shows the counts, and a pull or the button brings them up to date', async ({
@@ -20,7 +20,7 @@ test('shows the counts, and a pull or the button brings them up to date', async 
 
   const availableAt = floorToHour(Date.now()) + 2 * DAY;
   account.arrange({ items: [4, 5, 9].map(subjectId => ({ subjectId, availableAt })) });
-  await page.getByRole('button', { name: 'Refresh' }).click();
+  await refresh(page);
   await expect(page.getByText(/^No reviews due — next on \w+ \d+ \w+/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Start reviews' })).toBeHidden();
 });
@@ -100,7 +100,7 @@ test.describe('with 30 kanji on a level', () => {
     await expect(page.getByRole('button', { name: /^Likely/ })).toBeHidden();
 
     account.startVacation();
-    await page.getByRole('button', { name: 'Refresh' }).click();
+    await refresh(page);
     await expect(page.getByText('You are on vacation')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Start reviews' })).toBeHidden();
   });

@@ -9,6 +9,12 @@ export async function connect(page: Page, account: { token: string }) {
   await expect(field).toBeHidden({ timeout: 60_000 });
 }
 
+/** Presses Refresh once any sync has ended: until then it is a spinner, and takes no press. */
+export function refresh(page: Page) {
+  const idle = page.locator(':not([aria-busy=true])');
+  return page.getByRole('button', { name: 'Refresh' }).and(idle).click();
+}
+
 /** Waits until the service worker has saved the app. Call it before reloading while offline. */
 export async function savedForOffline(page: Page) {
   await page.waitForFunction(

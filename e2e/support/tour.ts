@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { sampleCourse } from '../../stand-in/course/sampleCourse';
 import type { Account, StandIn } from '../../stand-in/standIn';
-import { connect } from './actions';
+import { connect, refresh } from './actions';
 import { button, idOf, quizOn, shown } from './quiz';
 import type { Interceptor } from './servers';
 
@@ -230,8 +230,8 @@ export const TOURS = {
   },
 
   async trouble({ page, standIn, account, network }, visit) {
-    const refresh = async (name: string, sign: string | RegExp) => {
-      await button(page, 'Refresh').click();
+    const refreshTo = async (name: string, sign: string | RegExp) => {
+      await refresh(page);
       await shown(page, sign).waitFor();
       await visit(name);
     };
@@ -240,17 +240,18 @@ export const TOURS = {
     await button(page, 'Try again').waitFor();
     await visit('first-download-failed');
     network.intercept((_, serve) => serve());
-    await button(page, 'Refresh').click();
+    await refresh(page);
     await expect(shown(page, /^Synced /)).toBeVisible({ timeout: 60_000 });
 
     account.setSubscription(3);
-    await refresh('capped', /^Your subscription covers/);
+    await refreshTo('capped', /^Your subscription covers/);
     account.startVacation();
-    await refresh('vacation', 'You are on vacation');
+    await refreshTo('vacation', 'You are on vacation');
     account.setHibernating(true);
-    await refresh('hibernating', /hibernating/);
+    await refreshTo('hibernating', /hibernating/);
     account.revokeToken();
-    await button(page, 'Refresh').click();
+    // Not Refresh, which an automatic retry could take away first.
+    await page.reload();
     await button(page, 'Connect').waitFor();
     await visit('revoked');
     const other = standIn.createAccount({ username: 'second-learner' });
