@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
-import { TOURIST, TOURS } from './support/tour';
+import { testTours } from './support/testTours';
 
 const SIZES = { phone: { width: 360, height: 640 }, tablet: { width: 1024, height: 768 } };
-
-test.use({ ...TOURIST, contextOptions: { reducedMotion: 'reduce' } });
 
 /** The labels of controls that are too small for a thumb, or that run off the side. */
 const misfits = (page: Page) =>
@@ -25,23 +23,13 @@ for (const [size, viewport] of Object.entries(SIZES)) {
   test.describe(`on a ${size}`, () => {
     test.use({ viewport });
 
-    for (const [name, tour] of Object.entries(TOURS)) {
-      test(`the ${name} screens pass axe in both themes, and their controls fit`, async ({
-        page,
-        standIn,
-        account,
-        network,
-      }) => {
-        test.slow();
-        await tour({ page, standIn, account, network }, async stop => {
-          for (const colorScheme of ['dark', 'light'] as const) {
-            await page.emulateMedia({ colorScheme });
-            await page.evaluate(() => new Promise(requestAnimationFrame));
-            expect.soft(await violationsOn(page), `${stop}, ${colorScheme}`).toEqual([]);
-          }
-          expect.soft(await misfits(page), stop).toEqual([]);
-        });
-      });
-    }
+    testTours('pass axe in both themes, and their controls fit', async (page, stop) => {
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        expect.soft(await violationsOn(page), `${stop}, ${colorScheme}`).toEqual([]);
+      }
+      expect.soft(await misfits(page), stop).toEqual([]);
+    });
   });
 }
