@@ -78,7 +78,7 @@ test('reviews move from the next 24 hours into the count as time passes, offline
   ]);
 });
 
-test('the due count drops an item once the course moves it to a later level', async () => {
+test('the due count drops an item once the course moves it past the learner’s level', async () => {
   const world = createWorld();
   world.account.arrange({ due: [9, 10] });
   const app = await world.connect();
