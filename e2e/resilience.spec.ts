@@ -120,9 +120,7 @@ test('an image-only radical is shown offline, though its host allows no reading'
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await expect(page.getByRole('img', { name: 'Radical image', exact: true })).toBeVisible();
-    expect(
-      await image.evaluate((element: HTMLImageElement) => element.naturalWidth),
-    ).toBeGreaterThan(0);
+    await expect(image).not.toHaveJSProperty('naturalWidth', 0);
   }
 });
 

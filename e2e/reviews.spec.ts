@@ -182,7 +182,9 @@ test('a long answer is all in view on a small phone', async ({ page, standIn, ac
   const quiz = await review({ page, standIn, account }, RADICALS);
   await page.setViewportSize({ width: 360, height: 640 });
   await quiz.field.fill('to be in time for a train');
-  expect(await quiz.field.evaluate(field => field.scrollWidth - field.clientWidth)).toBe(0);
+  await expect
+    .poll(() => quiz.field.evaluate(field => field.scrollWidth - field.clientWidth))
+    .toBe(0);
 });
 
 test('with the keyboard up on a small phone, the prompt, the field and Undo are in view', async ({

@@ -166,18 +166,17 @@ export const TOURS = {
     await button(page, 'Start reviews').click();
     await quiz.card.waitFor();
     while ((await quiz.prompt()).id !== rest) {
-      const card = await quiz.card.getAttribute('data-testid');
-      await quiz.field.press('>');
-      await expect(quiz.card).not.toHaveAttribute('data-testid', card!);
+      // The toast follows the new card, so it has to be seen before its going means anything.
+      await Promise.all([shown(page, 'Skipped').waitFor(), quiz.field.press('>')]);
+      await expect(shown(page, 'Skipped')).toBeHidden();
     }
-    await expect(shown(page, 'Skipped')).toBeHidden();
     await visit('question');
     while (!(await page.getByTestId(`prompt-${rest}-meaning`).isVisible())) {
       await quiz.answer((await quiz.prompt()).id === rest ? 'right' : 'wrong');
       await quiz.next();
     }
     await quiz.submit('きゅう');
-    await page.getByRole('alert').waitFor();
+    await page.getByRole('alert').filter({ hasText: 'We want the meaning' }).waitFor();
     await visit('retry');
     await quiz.submit('body');
     await button(page, 'Compare').click();
