@@ -26,6 +26,14 @@ export async function savedForOffline(page: Page) {
   );
 }
 
+/** Stops the page's clock, so that presses are close together however busy the computer is. */
+export async function inAnInstant(page: Page, presses: () => Promise<void>) {
+  const realNow = await page.evaluateHandle(() => Date.now);
+  await page.evaluate(now => void (Date.now = () => now), Date.now());
+  await presses();
+  await realNow.evaluate(now => void (Date.now = now));
+}
+
 const PULL_STEPS = 12;
 
 /** Drags a finger down from the middle of `from`, and lifts it. */
