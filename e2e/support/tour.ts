@@ -166,8 +166,10 @@ export const TOURS = {
     await button(page, 'Start reviews').click();
     await quiz.card.waitFor();
     while ((await quiz.prompt()).id !== rest) {
+      const card = await quiz.card.getAttribute('data-testid');
       // The toast follows the new card, so it has to be seen before its going means anything.
       await Promise.all([shown(page, 'Skipped').waitFor(), quiz.field.press('>')]);
+      await expect(quiz.card).not.toHaveAttribute('data-testid', card!);
       await expect(shown(page, 'Skipped')).toBeHidden();
     }
     await visit('question');
