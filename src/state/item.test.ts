@@ -3,7 +3,7 @@ import { createWorld } from '../../testing/world';
 import type { AnswerRecord } from '../domain/history';
 import { floorToHour, HOUR } from '../domain/time';
 import { recordAnswer } from '../storage/history';
-import { headlineQuery, itemRecordQuery } from './item';
+import { itemRecordQuery } from './item';
 import { startReviews } from './sessions';
 
 test('an item is locked, a lesson, scheduled, burned or waiting to upload', async () => {
@@ -23,8 +23,8 @@ test('an item is locked, a lesson, scheduled, burned or waiting to upload', asyn
   await startReviews(app);
   await finishSession(app);
 
-  const headlines = await Promise.all([1, 2, 3, 4, 5, 40].map(id => headlineQuery.load(app, id)));
-  expect(headlines.map(headline => headline?.standing)).toEqual([
+  const records = await Promise.all([1, 2, 3, 4, 5, 40].map(id => itemRecordQuery.load(app, id)));
+  expect(records.map(record => record?.standing)).toEqual([
     { is: 'lesson', available: true },
     { is: 'unsent' },
     { is: 'locked' },
@@ -39,7 +39,6 @@ test('a subject that is unknown or beyond the subscription is unavailable', asyn
   world.account.setSubscription(2);
   const app = await world.connect();
   for (const id of [40, 99_999]) {
-    expect(await headlineQuery.load(app, id)).toBeNull();
     expect(await itemRecordQuery.load(app, id)).toBeNull();
   }
 });

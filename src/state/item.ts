@@ -28,6 +28,7 @@ export interface Item {
 
 /** An item, and how the learner has fared with it. */
 export interface ItemRecord extends Item {
+  standing: Standing;
   tallies: { meaning: Tally; reading: Tally } | null;
   misses: RepeatedMiss[];
   confusedWith: { subject: SubjectBrief; times: number }[];
@@ -38,7 +39,7 @@ async function strokesOf({ type, characters }: Subject): Promise<Strokes> {
   return loadStrokes(characters).catch(() => 'unreachable' as const);
 }
 
-/** Null for a subject that is unknown, hidden or beyond the subscription, as are the next two. */
+/** Null for a subject that is unknown, hidden or beyond the subscription, as is the next. */
 export const itemQuery: Query<Item | null, [subjectId: number]> = {
   topics: ['subjects', 'learner', 'materials'],
   async load({ storage }, id) {
@@ -59,16 +60,18 @@ export const itemQuery: Query<Item | null, [subjectId: number]> = {
 };
 
 export const itemRecordQuery: Query<ItemRecord | null, [subjectId: number]> = {
-  topics: [...itemQuery.topics, 'progress', 'history'],
+  topics: [...itemQuery.topics, 'progress', 'outbox', 'history'],
   async load(app, id) {
     const { storage } = app;
-    const [item, tallies, wrongAnswers, confusedWith] = await Promise.all([
+    const [item, standing, tallies, wrongAnswers, confusedWith] = await Promise.all([
       itemQuery.load(app, id),
+      readStanding(storage, id),
       readTallies(storage, id),
       readWrongAnswers(storage, id),
       readConfusedWith(storage, id),
     ]);
-    return item && { ...item, tallies, misses: countMisses(wrongAnswers), confusedWith };
+    if (!item || !standing) return null;
+    return { ...item, standing, tallies, misses: countMisses(wrongAnswers), confusedWith };
   },
 };
 
@@ -77,20 +80,6 @@ async function readConfusedWith(storage: Storage, id: number) {
   const subjects = await readBriefs(storage, [...times.keys()]);
   return subjects.map(subject => ({ subject, times: times.get(subject.id) ?? 0 }));
 }
-
-export const headlineQuery: Query<
-  { subject: SubjectBrief; standing: Standing } | null,
-  [subjectId: number]
-> = {
-  topics: ['subjects', 'learner', 'progress', 'outbox'],
-  async load({ storage }, id) {
-    const [[subject], standing] = await Promise.all([
-      readBriefs(storage, [id]),
-      readStanding(storage, id),
-    ]);
-    return subject && standing ? { subject, standing } : null;
-  },
-};
 
 export const pitchQuery: Query<number | null, [characters: string, reading: string]> = {
   topics: [],

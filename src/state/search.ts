@@ -17,7 +17,6 @@ const indexQuery = remembered(TOPICS, async ({ storage }): Promise<SearchIndex> 
 export const searchQuery: Query<SubjectBrief[], [query: string]> = {
   topics: TOPICS,
   async load(app, query) {
-    const ids = search(await indexQuery.load(app), query);
-    return ids.length > 0 ? readBriefs(app.storage, ids) : [];
+    return readBriefs(app.storage, search(await indexQuery.load(app), query));
   },
 };

@@ -4,7 +4,8 @@ import type { Storage } from './storage';
 
 // Related ids may dangle or be withheld, so each of these gives the visible ones, in the order asked.
 
-export function readBriefs(storage: Storage, ids: number[]): Promise<SubjectBrief[]> {
+export async function readBriefs(storage: Storage, ids: number[]): Promise<SubjectBrief[]> {
+  if (ids.length === 0) return [];
   return storage.list(
     `SELECT json_group_array(${BRIEF} ORDER BY wanted.key)
      FROM json_each(?) wanted CROSS JOIN subjects s ON s.id = wanted.value WHERE ${VISIBLE}`,

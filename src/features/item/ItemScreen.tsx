@@ -1,3 +1,5 @@
+import { itemRecordQuery } from '../../state/item';
+import { useQuery } from '../../state/useQuery';
 import { ItemDetail } from '../../study/item/ItemDetail';
 import { ItemHeader } from '../../study/item/ItemHeader';
 import { useNavigator, useParams } from '../../study/routes';
@@ -7,13 +9,14 @@ import { useLayout } from '../../ui/useLayout';
 export function ItemScreen() {
   const { id } = useParams('Item');
   const navigator = useNavigator();
+  const record = useQuery(itemRecordQuery, id);
   return (
     <Screen
       testID={`item-${id}`}
       width={useLayout().wide ? 'wide' : 'readable'}
-      header={<ItemHeader subjectId={id} onBack={() => navigator.goBack()} />}
+      header={<ItemHeader record={record} onBack={() => navigator.goBack()} />}
     >
-      <ItemDetail subjectId={id} fullWidth />
+      <ItemDetail record={record} fullWidth />
     </Screen>
   );
 }

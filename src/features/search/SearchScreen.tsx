@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { FlatList, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { LONGEST_QUERY, MOST_RESULTS } from '../../domain/search/search';
 import { LAST_LEVEL, type SubjectBrief } from '../../domain/subject';
+import { itemRecordQuery } from '../../state/item';
 import { searchQuery } from '../../state/search';
 import { useLearner } from '../../state/useApp';
 import { useQuery } from '../../state/useQuery';
@@ -99,15 +100,22 @@ export function SearchScreen() {
                 <EmptyState icon="book" title="Choose an item" message="Its details appear here." />
               )
             ) : (
-              <>
-                <ItemHeader subjectId={chosenId} />
-                <ItemDetail subjectId={chosenId} />
-              </>
+              <ChosenItem id={chosenId} />
             )}
           </ScrollView>
         )}
       </View>
     </Screen>
+  );
+}
+
+function ChosenItem({ id }: { id: number }) {
+  const record = useQuery(itemRecordQuery, id);
+  return (
+    <>
+      <ItemHeader record={record} />
+      <ItemDetail record={record} />
+    </>
   );
 }
 

@@ -1,5 +1,4 @@
-import { itemRecordQuery, type ItemRecord } from '../../state/item';
-import { useQuery } from '../../state/useQuery';
+import type { ItemRecord } from '../../state/item';
 import { LoadingState } from '../../ui/EmptyState';
 import { Columns, Stack } from '../../ui/Stack';
 import { useAfterFirstFrame } from '../useAfterFirstFrame';
@@ -9,17 +8,17 @@ import { Unavailable } from './Unavailable';
 import { useItemCards, useOpenItem } from './useItemCards';
 
 interface Props {
-  subjectId: number;
+  /** Undefined while it is being read, and null if it is unavailable. */
+  record: ItemRecord | null | undefined;
   /** It has the whole screen, and so takes two columns of a wide one. In a pane it keeps to one. */
   fullWidth?: boolean;
 }
 
 /** Everything about an item, to go under its `ItemHeader`. Its parent scrolls. */
-export function ItemDetail({ subjectId, fullWidth }: Props) {
-  const record = useQuery(itemRecordQuery, subjectId);
+export function ItemDetail({ record, fullWidth }: Props) {
   if (record === undefined) return <LoadingState />;
   if (record === null) return <Unavailable />;
-  return <Cards key={subjectId} record={record} fullWidth={fullWidth} />;
+  return <Cards key={record.subject.id} record={record} fullWidth={fullWidth} />;
 }
 
 function Cards({ record, fullWidth }: { record: ItemRecord; fullWidth?: boolean }) {

@@ -1,25 +1,23 @@
 import { BURNED_STAGE, stageName } from '../../domain/srs';
 import type { Standing } from '../../domain/standing';
-import { headlineQuery } from '../../state/item';
+import type { ItemRecord } from '../../state/item';
 import { useNow } from '../../state/useApp';
-import { useQuery } from '../../state/useQuery';
 import { formatMoment } from '../../ui/format';
 import { SubjectBanner } from './SubjectBanner';
 
 interface Props {
-  subjectId: number;
+  record: ItemRecord | null | undefined;
   /** With this it is the top of a screen, clear of the status bar. Without, a card in a pane. */
   onBack?: () => void;
 }
 
-export function ItemHeader({ subjectId, onBack }: Props) {
-  const headline = useQuery(headlineQuery, subjectId);
+export function ItemHeader({ record, onBack }: Props) {
   const now = useNow();
   return (
     <SubjectBanner
-      subject={headline?.subject}
-      loading={headline === undefined}
-      note={headline ? describe(headline.standing, now) : undefined}
+      subject={record?.subject}
+      loading={record === undefined}
+      note={record ? describe(record.standing, now) : undefined}
       exit={onBack && { icon: 'back', label: 'Back', onPress: onBack }}
     />
   );
