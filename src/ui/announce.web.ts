@@ -1,3 +1,5 @@
+import { JAPANESE_FONT } from './japanese';
+
 const KEPT_MS = 3000;
 
 // A live region is heard only if it was in the page before it changed.
@@ -10,6 +12,10 @@ Object.assign(region.style, {
   height: '1px',
   overflow: 'hidden',
   clipPath: 'inset(50%)',
+  // Unseen text is still laid out, and each new kanji would be sought among the system's fonts.
+  fontFamily: JAPANESE_FONT.fontFamily,
+  whiteSpace: 'nowrap',
+  contain: 'strict',
 });
 
 export function announce(text: string): void {
