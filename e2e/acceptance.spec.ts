@@ -2,18 +2,16 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { sampleCourse } from '../stand-in/course/sampleCourse';
 import type { StandIn } from '../stand-in/standIn';
-import { connect, pullDown, savedForOffline } from './support/actions';
+import { connect, pullDown, savedForOffline, tab } from './support/actions';
+import { sampleUpTo } from './support/courses';
 import { expect, test } from './support/fixtures';
 import { button, idOf, quizOn, shown } from './support/quiz';
 import { listenTo } from './support/sound';
 
 const acceptance = { tag: '@acceptance' };
 
-test.use({
-  course: { subjects: origin => sampleCourse(origin).filter(({ data }) => data.level <= 5) },
-});
+test.use({ course: sampleUpTo(5) });
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const listed = (page: Page, id: number) =>
   page.getByTestId(`subject-${id}`).filter({ visible: true });
 

@@ -1,4 +1,4 @@
-import { connect } from './support/actions';
+import { connect, tab } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { button, quizOn, shown } from './support/quiz';
 
@@ -12,7 +12,7 @@ test('the browser’s Back goes back a screen, keeps a session, and leaves only 
   const depth = () => page.evaluate(() => history.state?.depth ?? 0);
   await connect(page, account);
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await tab(page, 'Settings');
   await button(page, 'About').click();
   await expect.poll(depth).toBe(2);
   await page.goBack();

@@ -1,19 +1,17 @@
 import type { Page } from '@playwright/test';
-import { sampleCourse } from '../stand-in/course/sampleCourse';
 import type { StandIn } from '../stand-in/standIn';
-import { connect, savedForOffline } from './support/actions';
+import { connect, savedForOffline, tab } from './support/actions';
 import { violationsOn } from './support/axe';
+import { sampleUpTo } from './support/courses';
 import { expect, test } from './support/fixtures';
 import { button, idOf, quizOn, shown } from './support/quiz';
 import { listenTo } from './support/sound';
 
-test.use({
-  course: { subjects: origin => sampleCourse(origin).filter(({ data }) => data.level <= 4) },
-});
+test.use({ course: sampleUpTo(4) });
 
 async function openItem(page: Page, standIn: StandIn, characters: string, type?: string) {
   const id = idOf(standIn, characters, type);
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await tab(page, 'Search');
   await page.getByRole('textbox', { name: 'Search' }).fill(characters);
   await page.getByTestId(`subject-${id}`).filter({ visible: true }).click();
   return page.getByTestId(`item-${id}`);

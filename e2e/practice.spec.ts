@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { STROKE_BOX } from '../src/domain/strokes/measureStroke';
 import { tracePath } from '../src/domain/strokes/tracePath';
-import { sampleCourse } from '../stand-in/course/sampleCourse';
 import type { StandIn } from '../stand-in/standIn';
 import { readKanjiVg } from '../tools/data/kanjivg';
-import { connect, savedForOffline } from './support/actions';
+import { connect, savedForOffline, tab } from './support/actions';
 import { violationsOn } from './support/axe';
+import { sampleUpTo } from './support/courses';
 import { expect, test } from './support/fixtures';
 import { button, idOf, quizOn, shown } from './support/quiz';
 import { listenTo } from './support/sound';
@@ -13,7 +13,7 @@ import { listenTo } from './support/sound';
 type Line = [x: number, y: number][];
 
 test.use({
-  course: { subjects: origin => sampleCourse(origin).filter(({ data }) => data.level <= 2) },
+  course: sampleUpTo(2),
   viewport: { width: 360, height: 640 },
 });
 
@@ -88,7 +88,7 @@ test('a kanji is traced and then written from memory with a mouse', async ({
   const id = idOf(standIn, '木');
   const strokes = strokesOf('木');
   await connect(page, account);
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await tab(page, 'Search');
   await page.getByRole('textbox', { name: 'Search' }).fill('木');
   await page.getByTestId(`subject-${id}`).filter({ visible: true }).click();
   await button(page, 'Write it').click();

@@ -1,4 +1,4 @@
-import { connect } from './support/actions';
+import { connect, tab } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ page, account }) => {
@@ -11,7 +11,7 @@ test.beforeEach(async ({ page, account }) => {
 });
 
 test('each count of a stage opens its list', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await tab(page, 'Progress');
   await expect(page.getByText('On this device')).toBeVisible();
   await expect(page.getByText(/of all 2,136 Jōyō kanji/)).toBeVisible();
 
@@ -25,7 +25,7 @@ test('each count of a stage opens its list', async ({ page }) => {
 });
 
 test('any level can be browsed, up to the last', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await tab(page, 'Progress');
   await page.getByRole('button', { name: 'Browse levels' }).click();
   await expect(page.getByRole('heading', { name: 'Guru · 2' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Previous level' })).toBeDisabled();

@@ -1,4 +1,4 @@
-import { connect, savedForOffline } from './support/actions';
+import { connect, savedForOffline, tab } from './support/actions';
 import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, quizOn, shown } from './support/quiz';
@@ -127,7 +127,7 @@ test('an image-only radical is shown offline, though its host allows no reading'
 test('a screen that throws offers a way back, and another try', async ({ page, account }) => {
   await connect(page, account);
   await expect(shown(page, /^Synced /)).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await tab(page, 'Settings');
   // The list of uploads is the one read that asks for unsent work in this way.
   await page.evaluate(() => {
     const { postMessage } = MessagePort.prototype;

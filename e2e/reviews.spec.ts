@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { sampleCourse } from '../stand-in/course/sampleCourse';
 import type { Account, StandIn } from '../stand-in/standIn';
-import { connect, inAnInstant } from './support/actions';
+import { connect, inAnInstant, tab } from './support/actions';
+import { sampleUpTo } from './support/courses';
 import { expect, test } from './support/fixtures';
 import { button, idOf, quizOn, shown } from './support/quiz';
 
@@ -18,9 +18,9 @@ async function review({ page, standIn, account }: Scene, due: number[], setting?
   account.arrange({ due, clearOthers: true });
   await connect(page, account);
   if (setting) {
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await tab(page, 'Settings');
     await page.getByRole('switch', { name: setting }).click();
-    await page.getByRole('tab', { name: 'Dashboard' }).click();
+    await tab(page, 'Dashboard');
   }
   await button(page, 'Start reviews').click();
   return quizOn(page, standIn);
@@ -239,9 +239,7 @@ test('a self-graded review reveals the answer and takes the learner’s word', a
 });
 
 test.describe('on the sample course', () => {
-  test.use({
-    course: { subjects: origin => sampleCourse(origin).filter(({ data }) => data.level <= 4) },
-  });
+  test.use({ course: sampleUpTo(4) });
 
   test('a mix-up is named, compared on request, and remembered on the item’s page', async ({
     page,

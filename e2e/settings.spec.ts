@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 import { version } from '../package.json';
 import type { Account, StandIn } from '../stand-in/standIn';
-import { connect } from './support/actions';
+import { connect, tab } from './support/actions';
 import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { button, quizOn, shown } from './support/quiz';
 import type { Interceptor } from './support/servers';
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const dialog = (page: Page) => page.getByRole('dialog');
 const PASS: Interceptor = (_, answer) => answer();
 

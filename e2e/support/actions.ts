@@ -9,6 +9,8 @@ export async function connect(page: Page, account: { token: string }) {
   await expect(field).toBeHidden({ timeout: 60_000 });
 }
 
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
 /** Presses Refresh once any sync has ended: until then it is a spinner, and takes no press. */
 export function refresh(page: Page) {
   const idle = page.locator(':not([aria-busy=true])');

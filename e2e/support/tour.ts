@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { sampleCourse } from '../../stand-in/course/sampleCourse';
 import type { Account, StandIn } from '../../stand-in/standIn';
-import { connect, refresh } from './actions';
+import { connect, refresh, tab } from './actions';
+import { sampleUpTo } from './courses';
 import { button, idOf, quizOn, shown } from './quiz';
 import type { Interceptor } from './servers';
 
@@ -17,13 +17,10 @@ type Visit = (name: string) => Promise<unknown>;
 
 /** For `test.use`: the learner that the tours expect. */
 export const TOURIST = {
-  course: {
-    subjects: (origin: string) => sampleCourse(origin).filter(({ data }) => data.level <= 5),
-  },
+  course: sampleUpTo(5),
   accountOptions: { preset: 'demo' },
 } as const;
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const back = (page: Page) => button(page, 'Back').click();
 const listed = (page: Page, id: number) =>
   page.getByTestId(`subject-${id}`).filter({ visible: true }).first();
