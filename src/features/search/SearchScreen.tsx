@@ -65,6 +65,8 @@ export function SearchScreen() {
             trailing={query ? <IconButton icon="close" label="Clear" onPress={clear} /> : null}
           />
           <FlatList
+            // A new list starts at its best match, and draws the rows in view before the rest.
+            key={shown.query}
             data={results}
             extraData={chosenId}
             keyExtractor={subject => String(subject.id)}
