@@ -261,7 +261,9 @@ test('words are practised by ear, then offline from those that are cached, with 
   const heard = [subject.id, ...(await quiz.finish()).map(({ id }) => id)];
   expect(heard).toHaveLength(5);
 
-  await button(page, 'Back to Dashboard').click();
+  await button(page, 'Back').click();
+  await expect(radio(page, /^By ear/)).toBeChecked();
+  await button(page, 'Back').click();
   await network.goOffline();
   await practiseBurned(page, /^By ear/);
   await expect(shown(page, '2 words left out: no recording just now')).toBeVisible();

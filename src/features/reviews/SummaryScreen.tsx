@@ -65,6 +65,8 @@ export function SummaryScreen() {
     <Screen
       title="Summary"
       subtitle={practice ? 'Practice: nothing was sent, and no stage changed' : undefined}
+      // Behind it lies Practice, still set up for another round.
+      onBack={practice ? navigator.goBack : undefined}
       scroll={false}
       footer={footer}
     >
