@@ -54,6 +54,9 @@ test('offers to resume a session after a reload, beside starting afresh', async 
   await field.fill('nupenupenupe');
   await field.press('Enter');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  // The mark shows while the answer is being saved, and the next card once it is.
+  await field.press('Enter');
+  await expect(page.getByRole('button', { name: 'Skip' })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: 'Start reviews' })).toBeVisible();
   await page.getByRole('button', { name: 'Resume session · 2 left' }).click();

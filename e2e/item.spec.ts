@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { StandIn } from '../stand-in/standIn';
-import { connect, savedForOffline, tab } from './support/actions';
+import { connect, glimpse, savedForOffline, tab } from './support/actions';
 import { violationsOn } from './support/axe';
 import { sampleUpTo } from './support/courses';
 import { expect, test } from './support/fixtures';
@@ -33,8 +33,7 @@ test('a kanji shows its standing, and its strokes play, step and replay', async 
 
   await button(page, 'Previous stroke').click();
   await expect(item).toContainText('Stroke 11 of 12');
-  await button(page, 'Replay').click();
-  await expect(item).toContainText(/Stroke [2-6] of 12/);
+  await glimpse(page, 'Stroke 2 of 12', () => button(page, 'Replay').click());
 
   await item.getByTestId(`subject-${idOf(standIn, '木', 'radical')}`).click();
   await expect(shown(page, 'Radical · Level 1')).toBeVisible();

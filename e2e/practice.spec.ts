@@ -3,7 +3,7 @@ import { STROKE_BOX } from '../src/domain/strokes/measureStroke';
 import { tracePath } from '../src/domain/strokes/tracePath';
 import type { StandIn } from '../stand-in/standIn';
 import { readKanjiVg } from '../tools/data/kanjivg';
-import { connect, savedForOffline, tab } from './support/actions';
+import { connect, glimpse, savedForOffline, tab } from './support/actions';
 import { violationsOn } from './support/axe';
 import { sampleUpTo } from './support/courses';
 import { expect, test } from './support/fixtures';
@@ -105,8 +105,9 @@ test('a kanji is traced and then written from memory with a mouse', async ({
   await expect(shown(page, /^Stroke 2 was drawn backwards/)).toBeVisible();
   await expect(page.getByLabel('Your drawing, 4 strokes, with stroke 2 marked')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Replay').click();
-  await expect(page.getByLabel(/^The model.*stroke [34] marked/)).toBeVisible();
+  await glimpse(page, 'The model, 4 strokes, with stroke 3 marked', () =>
+    button(page, 'Replay').click(),
+  );
   await expect(page.getByLabel('The model, 4 strokes, with stroke 2 marked')).toBeVisible();
 
   await button(page, 'Try again').click();

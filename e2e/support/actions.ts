@@ -36,6 +36,21 @@ export async function inAnInstant(page: Page, presses: () => Promise<void>) {
   await realNow.evaluate(now => void (Date.now = now));
 }
 
+/** Expects a text or label that `cause` shows too briefly for polling to be sure of meeting it. */
+export async function glimpse(page: Page, words: string, cause: () => Promise<void>) {
+  const watch = await page.evaluateHandle(words => {
+    const watch = { seen: false };
+    const changes = { subtree: true, childList: true, attributes: true, characterData: true };
+    new MutationObserver(() => (watch.seen ||= document.body.innerHTML.includes(words))).observe(
+      document.body,
+      changes,
+    );
+    return watch;
+  }, words);
+  await cause();
+  await expect.poll(() => watch.evaluate(({ seen }) => seen), words).toBe(true);
+}
+
 const PULL_STEPS = 12;
 
 /** Drags a finger down from the middle of `from`, and lifts it. */
