@@ -306,3 +306,37 @@ test('keys pressed between Enter and the next card are not lost', async ({
   await page.keyboard.type('a');
   await expect(quiz.field).toHaveValue('かわ');
 });
+
+test.describe('on a small phone with hundreds due', () => {
+  test.use({
+    viewport: { width: 360, height: 640 },
+    course: sampleUpTo(5),
+    accountOptions: { preset: 'demo', due: 200 },
+  });
+
+  test('the score keeps to one line, clear of the words beside it', async ({
+    page,
+    standIn,
+    account,
+  }) => {
+    const quiz = quizOn(page, standIn);
+    const boxOf = async (text: string | RegExp) => (await shown(page, text).boundingBox())!;
+    await connect(page, account);
+    await button(page, 'Start reviews').click();
+    const line = (await boxOf(/^\d{3} left$/)).height;
+    await quiz.answer();
+    await quiz.next();
+    await quiz.answer('wrong');
+    await quiz.next();
+    expect((await boxOf(/^50% correct · \d{3} left$/)).height).toBe(line);
+
+    await button(page, 'Wrap up').click();
+    const wordsStart = await shown(page, 'Wrapping up').evaluate(text => {
+      const range = document.createRange();
+      range.selectNodeContents(text);
+      return range.getBoundingClientRect().left;
+    });
+    const score = await boxOf(/^50% correct · \d left$/);
+    expect(wordsStart - (score.x + score.width)).toBeGreaterThanOrEqual(8);
+  });
+});

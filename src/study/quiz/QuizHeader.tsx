@@ -78,9 +78,10 @@ export function QuizHeader({ session, onLeave, onWrapUp }: Props) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, marginHorizontal: -space.sm },
-  side: { flexGrow: 1, flexShrink: 0, flexBasis: 88 },
+  // Equal sides centre the score. A long one takes the room beside Close before it wraps.
+  side: { flex: 1, minWidth: TARGET },
   start: { alignSelf: 'flex-start', marginLeft: -space.xs },
-  end: { alignItems: 'flex-end' },
-  status: { paddingRight: space.sm },
+  end: { alignItems: 'flex-end', minWidth: 100 },
+  status: { paddingHorizontal: space.sm },
   note: { marginTop: space.xs },
 });
