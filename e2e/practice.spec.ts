@@ -188,7 +188,7 @@ test('a set is written by touch, offline, and a tracing does not count', async (
     await button(page, 'Check').tap();
     await button(page, 'Next').tap();
   }
-  await expect(shown(page, 'Practice: nothing was sent, and no stage changed')).toBeVisible();
+  await expect(shown(page, 'Practice: nothing was sent')).toBeVisible();
   await expect(shown(page, '66%')).toBeVisible();
   await button(page, 'Practise 1 miss').tap();
   await expect(radio(page, /^This session’s misses/)).toBeChecked();

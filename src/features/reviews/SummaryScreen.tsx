@@ -64,7 +64,7 @@ export function SummaryScreen() {
   return (
     <Screen
       title="Summary"
-      subtitle={practice ? 'Practice: nothing was sent, and no stage changed' : undefined}
+      subtitle={practice ? 'Practice: nothing was sent' : undefined}
       // Behind it lies Practice, still set up for another round.
       onBack={practice ? navigator.goBack : undefined}
       scroll={false}
