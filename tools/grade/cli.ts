@@ -7,8 +7,9 @@ const USAGE = 'Usage: npm run grade -- answers --subjects FILE, or npm run grade
 async function main() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { subjects: { type: 'string' } },
+    options: { subjects: { type: 'string' }, help: { type: 'boolean' } },
   });
+  if (values.help) return console.log(USAGE);
   const [name] = positionals;
   if (name !== 'answers' && name !== 'strokes') throw new Error(USAGE);
   const { createGrader } = (await import(`./${name}.ts`)) as { createGrader: CreateGrader };
