@@ -7,7 +7,7 @@ import { build } from 'vite';
 import { offlinePlugins } from './offline.mts';
 
 const project = join(import.meta.dirname, '..');
-const SOURCE_FOLDERS = ['assets', 'src', 'stand-in', 'web'];
+const SOURCE_FOLDERS = ['assets', 'patches', 'src', 'stand-in', 'web'];
 
 const { values, positionals } = parseArgs({
   options: { 'if-stale': { type: 'boolean' } },
