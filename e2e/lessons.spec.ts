@@ -81,15 +81,30 @@ test('a radical is held back until its image can be had, and then shows offline 
 });
 
 test.describe('with 500 lessons', () => {
+  const lessons = Array.from({ length: 500 }, (_, index) => 9 + index);
   test.use({ course: { subjects: origin => smallCourse({ vocabulary: 500 }, origin) } });
 
   test('only those in view are drawn, and all can be picked', async ({ page, account }) => {
-    const lessons = Array.from({ length: 500 }, (_, index) => 9 + index);
     account.arrange({ lessons, clearOthers: true });
     await connect(page, account);
     await button(page, 'Pick lessons').click();
     await button(page, 'Select all: level 1 vocabulary').click();
     await expect(button(page, 'Start 500 lessons')).toBeEnabled();
     expect(await page.getByRole('checkbox').count()).toBeLessThan(250);
+  });
+
+  test('rows below the fold are drawn even if the browser never reports idle time', async ({
+    page,
+    account,
+  }) => {
+    await page.addInitScript(() => {
+      window.requestIdleCallback = (callback, options) =>
+        options?.timeout ? window.setTimeout(callback, options.timeout) : 1;
+    });
+    account.arrange({ lessons, clearOthers: true });
+    await connect(page, account);
+    await button(page, 'Pick lessons').click();
+    const lowest = async () => (await page.getByRole('checkbox').last().boundingBox()).y;
+    await expect.poll(lowest).toBeGreaterThan(2 * page.viewportSize().height);
   });
 });
